@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import drivers from './migrations/001-drivers.ts';
+import places from './migrations/002-places.ts';
+import routes from './migrations/003-routes.ts';
+import notices from './migrations/004-notices.ts';
+import meets from './migrations/005-meets.ts';
+import type { Db } from './schema.ts';
+
+/** A released migration is never edited: add another. */
+const SCRIPTS: Record<string, string> = {
+  '001-drivers': drivers,
+  '002-places': places,
+  '003-routes': routes,
+  '004-notices': notices,
+  '005-meets': meets,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, script] of Object.entries(SCRIPTS)) {
+    migrations[name] = { up: async (tx) => void (await sql.raw(script).execute(tx)) };
+  }
+  const provider = { getMigrations: async (): Promise<typeof migrations> => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

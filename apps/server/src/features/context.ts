@@ -1,0 +1,24 @@
+import type { Db } from '../db/schema.ts';
+import type { Transact } from '../db/transaction.ts';
+import type { Bus } from '../services/bus.ts';
+import type { Clock } from '../services/clock.ts';
+import type { FileStore } from '../services/files.ts';
+import type { JobQueue } from '../services/jobs.ts';
+import type { Limits } from '../services/limits.ts';
+import type { Log } from '../services/log.ts';
+import type { Mailer } from '../services/mail.ts';
+
+/** What features run on. `cli/` chooses the implementations. */
+export interface Context {
+  db: Db;
+  transact: Transact;
+  clock: Clock;
+  log: Log;
+  bus: Bus;
+  jobs: JobQueue;
+  limits: Limits;
+  mailer: Mailer;
+  files: FileStore;
+  /** Without a trailing slash. */
+  publicUrl: string;
+}

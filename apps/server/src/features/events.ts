@@ -1,0 +1,31 @@
+import type { ChannelMessage } from '@car-meet-map/contract/socket';
+import type { Tx } from '../db/transaction.ts';
+import { topic } from '../services/bus.ts';
+import type { Context } from './context.ts';
+
+/** Something changed about who may see these drivers, or about how their pins look. */
+export const driversChanged = topic<{ userIds: string[] }>('drivers.changed');
+
+/** A driver who is not hidden has gone live, or is back after losing signal. */
+export const cameOnline = topic<{ userId: string }>('drivers.online');
+
+/** Closes these devices' sockets. */
+export const sessionsEnded = topic<{ userId: string; sessionIds: string[] }>('sessions.ended');
+
+/** Goes to every open socket of these users. The publisher has already applied the policy. */
+export const messageForUsers = topic<{ userIds: string[]; message: ChannelMessage }>(
+  'users.message',
+);
+
+export function announceDriverChange({ bus }: Context, tx: Tx, ...userIds: string[]): void {
+  tx.afterCommit(() => bus.publish(driversChanged, { userIds }));
+}
+
+export function tellUsers(
+  { bus }: Context,
+  tx: Tx,
+  userIds: string[],
+  message: ChannelMessage,
+): void {
+  tx.afterCommit(() => bus.publish(messageForUsers, { userIds, message }));
+}

@@ -1,0 +1,109 @@
+import { boxContains, type BBox, type LatLng } from '@car-meet-map/contract/geometry';
+import { toUnits } from '@car-meet-map/contract/pin-codec';
+import type { PinCard } from '@car-meet-map/contract/presence';
+import type { Audience } from '../../policy/audience.ts';
+import type { Pin } from './pin.ts';
+
+/** About 5.5 km from north to south. */
+const CELLS_PER_DEGREE = 20;
+const COLUMNS = 360 * CELLS_PER_DEGREE + 1;
+
+const rowOf = (lat: number): number => Math.floor((lat + 90) * CELLS_PER_DEGREE);
+const columnOf = (lng: number): number => Math.floor((lng + 180) * CELLS_PER_DEGREE);
+
+export interface Cell {
+  readonly key: number;
+  readonly pins: Pin[];
+  /** The revision of the latest change to a pin in it. */
+  revision: number;
+}
+
+/** The pins that are up, indexed by grid cell. */
+export class Board {
+  /** Rises with every change. */
+  revision = 0;
+  readonly #cells = new Map<number, Cell>();
+
+  place(pin: Pin, { lat, lng }: LatLng, time: number): void {
+    const key = rowOf(lat) * COLUMNS + columnOf(lng);
+    if (pin.cell?.key !== key) {
+      this.#leaveCell(pin);
+      this.#enterCell(pin, key);
+    }
+    const [latUnits, lngUnits] = [toUnits(lat), toUnits(lng)];
+    pin.latStep = latUnits - pin.latUnits;
+    pin.lngStep = lngUnits - pin.lngUnits;
+    pin.latUnits = latUnits;
+    pin.lngUnits = lngUnits;
+    pin.lat = lat;
+    pin.lng = lng;
+    pin.updatedAt = time;
+    pin.stepFrom = pin.movedIn;
+    pin.movedIn = this.touch(pin);
+  }
+
+  takeDown(pin: Pin): void {
+    if (!pin.cell) return;
+    this.#leaveCell(pin);
+    this.touch(pin);
+  }
+
+  setAudience(pin: Pin, audience: Audience): void {
+    pin.audience = audience;
+    this.touch(pin);
+  }
+
+  setCard(pin: Pin, card: PinCard): void {
+    if (JSON.stringify(card) === JSON.stringify(pin.card)) return;
+    pin.card = card;
+    pin.cardChangedIn = this.touch(pin);
+  }
+
+  /** Makes every viewer look at this pin again. */
+  touch(pin: Pin): number {
+    pin.revision = ++this.revision;
+    if (pin.cell) pin.cell.revision = this.revision;
+    return this.revision;
+  }
+
+  /** Visits the pins in a box that changed after a revision. */
+  visit(box: BBox, since: number, visitor: (pin: Pin) => void): void {
+    for (const cell of this.#cellsNear(box)) {
+      if (cell.revision <= since) continue;
+      for (const pin of cell.pins) {
+        if (pin.revision > since && boxContains(box, pin)) visitor(pin);
+      }
+    }
+  }
+
+  /** The occupied cells that a box touches, or all of them where that is less work. */
+  #cellsNear([west, south, east, north]: BBox): Iterable<Cell> {
+    const [firstRow, lastRow, firstColumn] = [rowOf(south), rowOf(north), columnOf(west)];
+    const columns = columnOf(east) - firstColumn + 1 + (west > east ? COLUMNS : 0);
+    if ((lastRow - firstRow + 1) * columns > this.#cells.size) return this.#cells.values();
+
+    const cells: Cell[] = [];
+    for (let row = firstRow; row <= lastRow; row++) {
+      for (let step = 0; step < columns; step++) {
+        const cell = this.#cells.get(row * COLUMNS + ((firstColumn + step) % COLUMNS));
+        if (cell) cells.push(cell);
+      }
+    }
+    return cells;
+  }
+
+  #enterCell(pin: Pin, key: number): void {
+    const cell = this.#cells.get(key) ?? { key, pins: [], revision: 0 };
+    this.#cells.set(key, cell);
+    cell.pins.push(pin);
+    pin.cell = cell;
+  }
+
+  #leaveCell(pin: Pin): void {
+    const { cell } = pin;
+    if (!cell) return;
+    cell.pins.splice(cell.pins.indexOf(pin), 1);
+    if (cell.pins.length === 0) this.#cells.delete(cell.key);
+    pin.cell = undefined;
+  }
+}

@@ -1,0 +1,167 @@
+import { friendsChannel } from '@car-meet-map/contract/friends';
+import { PRESENCE_EXPIRY_MS, presenceChannel, type Fix } from '@car-meet-map/contract/presence';
+import { SECOND } from '@car-meet-map/contract/time';
+import type { Context } from '../context.ts';
+import { cameOnline, driversChanged, messageForUsers } from '../events.ts';
+import type { Connection } from '../feature.ts';
+import type { DriverAccess } from './access.ts';
+import { AccessLoader } from './access-loader.ts';
+import { Board } from './board.ts';
+import { Driver } from './driver.ts';
+import { savePresence, type PresenceSave } from './stored.ts';
+
+const UPKEEP_INTERVAL_MS = SECOND;
+const SAVE_INTERVAL_MS = 5 * SECOND;
+
+/** Everyone who is live on this process, held in memory. No position costs a query. */
+export class LiveDrivers {
+  readonly board = new Board();
+  readonly #context: Context;
+  readonly #loader: AccessLoader;
+  readonly #drivers = new Map<string, Driver>();
+  readonly #byConnection = new Map<Connection, Driver>();
+  /** The friends who were last told that a driver is online. */
+  readonly #toldOnline = new Map<Driver, ReadonlySet<string>>();
+  readonly #upkeepTimer: NodeJS.Timeout;
+  #saving?: Promise<void>;
+  #saveDueAt = 0;
+
+  constructor(context: Context) {
+    this.#context = context;
+    this.#loader = new AccessLoader(context, (userId, access) => this.#setAccess(userId, access));
+    this.#upkeepTimer = setInterval(() => this.#upkeep(), UPKEEP_INTERVAL_MS);
+    context.bus.subscribe(driversChanged, ({ userIds }) =>
+      Promise.all(userIds.map((userId) => this.#reloadAccess(userId))),
+    );
+  }
+
+  goLive(connection: Connection): void {
+    const { userId } = connection;
+    let driver = this.#drivers.get(userId);
+    if (!driver) {
+      driver = new Driver(this.board, userId);
+      this.#drivers.set(userId, driver);
+      void this.#reloadAccess(userId);
+    }
+    if (driver.connection && driver.connection !== connection) {
+      driver.connection.send(presenceChannel.message({ event: 'REPLACED' }));
+      this.#byConnection.delete(driver.connection);
+    }
+    driver.connection = connection;
+    this.#byConnection.set(connection, driver);
+    this.hear(connection);
+  }
+
+  /** A heartbeat or a position. From a socket that is not live, it changes nothing. */
+  hear(connection: Connection, fix?: Fix): void {
+    const driver = this.#byConnection.get(connection);
+    if (!driver) return;
+    const wasOnline = driver.online;
+    if (fix) driver.move(fix, this.#now());
+    else driver.hear(this.#now());
+    if (!wasOnline) this.#announce(driver);
+  }
+
+  conceal(connection: Connection): void {
+    this.#byConnection.get(connection)?.conceal();
+    this.hear(connection);
+  }
+
+  goOffline(connection: Connection): void {
+    const driver = this.#byConnection.get(connection);
+    if (!driver) return;
+    this.#byConnection.delete(connection);
+    driver.connection = undefined;
+    driver.goOffline();
+    this.#announce(driver);
+  }
+
+  /** What the next save will store, for a caller that has checked the policy at this epoch. */
+  unsavedState(userId: string, epoch: number): PresenceSave | undefined {
+    const driver = this.#drivers.get(userId);
+    const state = driver?.toSave();
+    if (!driver || state?.epoch !== epoch) return undefined;
+    return { ...state, online: state.online && !this.#hasExpired(driver, this.#now()) };
+  }
+
+  /** Saves every last position. */
+  async stop(): Promise<void> {
+    clearInterval(this.#upkeepTimer);
+    this.#loader.stop();
+    await this.#saving;
+    await this.#save();
+  }
+
+  #now(): number {
+    return this.#context.clock.now().getTime();
+  }
+
+  #hasExpired(driver: Driver, now: number): boolean {
+    return now - driver.heardAt >= PRESENCE_EXPIRY_MS;
+  }
+
+  async #reloadAccess(userId: string): Promise<void> {
+    const driver = this.#drivers.get(userId);
+    if (!driver) return;
+    driver.distrustAccess();
+    await this.#loader.request(userId);
+  }
+
+  #setAccess(userId: string, access: DriverAccess | undefined): void {
+    const driver = this.#drivers.get(userId);
+    if (!driver) return;
+    if (access) driver.setAccess(access);
+    else if (driver.connection) this.goOffline(driver.connection);
+    this.#announce(driver);
+  }
+
+  /** Tells friends of any difference between what they were last told and what they may know. */
+  #announce(driver: Driver): void {
+    const before = this.#toldOnline.get(driver) ?? new Set();
+    const after = driver.online ? (driver.audience?.friends ?? before) : new Set<string>();
+    const isNews = driver.online && driver.audience?.hidden === false;
+    const { bus, log } = this.#context;
+    const user_id = driver.pin.userId;
+    const tell = (userIds: ReadonlySet<string>, online: boolean): Promise<void> => {
+      const message = friendsChannel.message({ event: 'ONLINE', user_id, online });
+      return bus.publish(messageForUsers, { userIds: [...userIds], message });
+    };
+    Promise.all([
+      tell(after.difference(before), true),
+      tell(before.difference(after), false),
+      isNews && !this.#toldOnline.has(driver) && bus.publish(cameOnline, { userId: user_id }),
+    ]).catch((err: unknown) => log.error({ err }, 'an online state was not passed on'));
+
+    if (isNews) this.#toldOnline.set(driver, after);
+    else if (after.size === 0) this.#toldOnline.delete(driver);
+    this.#saveDueAt = 0;
+  }
+
+  #upkeep(): void {
+    const now = this.#now();
+    for (const driver of this.#drivers.values()) {
+      if (driver.online && this.#hasExpired(driver, now)) {
+        driver.goOffline();
+        this.#announce(driver);
+      }
+    }
+    if (now < this.#saveDueAt || this.#saving) return;
+    this.#saveDueAt = now + SAVE_INTERVAL_MS;
+    this.#saving = this.#save().finally(() => (this.#saving = undefined));
+  }
+
+  async #save(): Promise<void> {
+    const changed = [...this.#drivers.values()].filter((driver) => driver.unsaved);
+    const saves = changed.flatMap((driver) => driver.toSave() ?? []);
+    for (const driver of changed) driver.unsaved = false;
+    try {
+      if (saves.length > 0) await savePresence(this.#context.db, saves);
+    } catch (err) {
+      this.#context.log.error({ err }, 'last positions were not saved');
+      for (const driver of changed) driver.unsaved = true;
+    }
+    for (const driver of changed) {
+      if (!driver.connection && !driver.unsaved) this.#drivers.delete(driver.pin.userId);
+    }
+  }
+}

@@ -1,0 +1,82 @@
+import { PinFrameEncoder } from '@car-meet-map/contract/pin-codec';
+import type { Connection } from '../feature.ts';
+import type { Pin } from './pin.ts';
+
+/** Gathers one socket's changes for a tick, and sends them as one frame. */
+export interface PinWriter {
+  show(slot: number, pin: Pin, now: number): void;
+  /** `sawLastStep` says whether the viewer has the position just before this one. */
+  move(slot: number, pin: Pin, sawLastStep: boolean, now: number): void;
+  remove(slot: number, pin: Pin, now: number): void;
+  flush(): void;
+}
+
+export class JsonPinWriter implements PinWriter {
+  readonly #connection: Connection;
+  readonly #opening: string;
+  #messages: string[] = [];
+
+  constructor(connection: Connection, channel: string) {
+    this.#connection = connection;
+    this.#opening = `{"channel":${JSON.stringify(channel)}`;
+  }
+
+  show(_slot: number, pin: Pin): void {
+    this.#messages.push(`${this.#opening},"event":"UPDATE","new":${pin.json}}`);
+  }
+
+  move(slot: number, pin: Pin): void {
+    this.show(slot, pin);
+  }
+
+  remove(_slot: number, pin: Pin): void {
+    this.#messages.push(`${this.#opening},"event":"DELETE","old":{"user_id":"${pin.userId}"}}`);
+  }
+
+  flush(): void {
+    if (this.#messages.length === 0) return;
+    this.#connection.sendFrame(`[${this.#messages.join()}]`);
+    this.#messages = [];
+  }
+}
+
+/** A frame is built and sent without yielding, so all sockets share one buffer. */
+const encoder = new PinFrameEncoder();
+
+export class CompactPinWriter implements PinWriter {
+  readonly #connection: Connection;
+  #frameOpen = false;
+  #lastFrameAt = 0;
+
+  constructor(connection: Connection) {
+    this.#connection = connection;
+  }
+
+  show(slot: number, pin: Pin, now: number): void {
+    this.#open(now);
+    encoder.show(slot, pin.latUnits, pin.lngUnits, now - pin.updatedAt, pin.encodedCard);
+  }
+
+  move(slot: number, pin: Pin, sawLastStep: boolean, now: number): void {
+    this.#open(now);
+    if (sawLastStep) encoder.move(slot, pin.latStep, pin.lngStep);
+    else encoder.place(slot, pin.latUnits, pin.lngUnits);
+  }
+
+  remove(slot: number, _pin: Pin, now: number): void {
+    this.#open(now);
+    encoder.remove(slot);
+  }
+
+  flush(): void {
+    if (this.#frameOpen) this.#connection.sendFrame(encoder.finish());
+    this.#frameOpen = false;
+  }
+
+  #open(now: number): void {
+    if (this.#frameOpen) return;
+    encoder.begin(now - this.#lastFrameAt);
+    this.#frameOpen = true;
+    this.#lastFrameAt = now;
+  }
+}

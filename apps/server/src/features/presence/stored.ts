@@ -1,0 +1,68 @@
+/** The one position per driver that is kept, for "last seen". */
+import { PRESENCE_EXPIRY_MS } from '@car-meet-map/contract/presence';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/schema.ts';
+import type { Tx } from '../../db/transaction.ts';
+import { fromNow, type Clock } from '../../services/clock.ts';
+
+export interface PresenceSave {
+  user_id: string;
+  /** The epoch under which this state was accepted. */
+  epoch: number;
+  online: boolean;
+  heard_at: Date;
+  /** Left out, the stored position stays. */
+  lat?: number;
+  lng?: number;
+  heading?: number | null;
+  updated_at?: Date;
+}
+
+/** Writes many drivers in one statement. A save overtaken by an erasure or a newer one is lost. */
+export async function savePresence(db: Db, saves: PresenceSave[]): Promise<void> {
+  await sql`
+    update presence set
+      online = save.online,
+      heard_at = save.heard_at,
+      lat = coalesce(save.lat, presence.lat),
+      lng = coalesce(save.lng, presence.lng),
+      heading = case when save.lat is null then presence.heading else save.heading end,
+      updated_at = coalesce(save.updated_at, presence.updated_at)
+    from json_populate_recordset(null::presence, ${JSON.stringify(saves)}::text::json) as save
+    where presence.user_id = save.user_id
+      and presence.epoch = save.epoch
+      and (presence.heard_at is null or presence.heard_at <= save.heard_at)
+  `.execute(db);
+}
+
+/** Also voids every save that is queued or in flight for this driver. */
+export async function erasePosition(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .updateTable('presence')
+    .set((eb) => ({
+      lat: null,
+      lng: null,
+      heading: null,
+      updated_at: null,
+      online: false,
+      heard_at: null,
+      epoch: eb('epoch', '+', 1),
+    }))
+    .where('user_id', '=', userId)
+    .execute();
+}
+
+/** Whether the `presence` row is online, whether or not the scheduled job has run. */
+export function isOnline(clock: Clock): RawBuilder<boolean> {
+  const oldest = fromNow(clock, -PRESENCE_EXPIRY_MS);
+  return sql<boolean>`(presence.online and presence.heard_at > ${oldest})`;
+}
+
+/** Tidies up after a process that died with drivers live. */
+export async function expireStalePresence(db: Db, clock: Clock): Promise<void> {
+  await db
+    .updateTable('presence')
+    .set({ online: false })
+    .where(sql<boolean>`online and not ${isOnline(clock)}`)
+    .execute();
+}

@@ -1,0 +1,65 @@
+import type { Server } from 'node:http';
+import { notFound, tooSoon } from '@car-meet-map/contract/errors';
+import { MINUTE } from '@car-meet-map/contract/time';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Context } from '../features/context.ts';
+import type { EndpointHandler } from '../features/feature.ts';
+import { sendError } from './errors.ts';
+import { serveOpenApi } from './openapi.ts';
+import { addRoutes } from './routes.ts';
+import { serveWebApp } from './web-app.ts';
+
+/** Sized for a crowd behind one carrier address, all loading map tiles. */
+const REQUESTS_PER_ADDRESS_PER_MINUTE = 30_000;
+
+export interface HttpOptions {
+  /** Already listening. Its requests are handed over with `app.routing`. */
+  server: Server;
+  endpoints: EndpointHandler[];
+  webRoot: string;
+  /** Addresses or ranges of proxies whose X-Forwarded-For is believed. */
+  trustedProxies?: string;
+}
+
+export async function createHttpApp(
+  context: Context,
+  { server, endpoints, webRoot, trustedProxies }: HttpOptions,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    serverFactory: () => server,
+    trustProxy: trustedProxies ?? false,
+    frameworkErrors: (error, request, reply) => sendError(context.log, error, request, reply),
+  });
+
+  // Bodies arrive as bytes whatever their declared type, and yup checks them in routes.ts.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  app.setValidatorCompiler(() => () => true);
+  app.setErrorHandler((error, request, reply) => sendError(context.log, error, request, reply));
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  // There are no cookies, so another origin gains nothing without a token.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+  });
+  await app.register(rateLimit, { global: false });
+  const countRequest = app.createRateLimit({
+    max: REQUESTS_PER_ADDRESS_PER_MINUTE,
+    timeWindow: MINUTE,
+  });
+  app.addHook('onRequest', async (request) => {
+    const use = await countRequest(request);
+    if (!use.isAllowed && use.isExceeded) throw tooSoon('Too many requests.', use.ttl);
+  });
+
+  await serveOpenApi(app);
+  addRoutes(app, context, endpoints);
+  await serveWebApp(app, webRoot);
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,52 @@
+/**
+ * Who may see what of a driver. Each rule is a SQL condition, applied before paging, about the
+ * `users` row that `alias` names. A viewer is an id, or a column such as `sql.ref('guests.user_id')`.
+ */
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+export type UserId = string | Expression<string>;
+export type Rule = RawBuilder<boolean>;
+
+const column = (alias: string, name: string): RawBuilder<string> => sql.ref(`${alias}.${name}`);
+
+export function areFriends(one: UserId, other: UserId): Rule {
+  return sql`exists (
+    select from friends as pair where pair.user_id = ${one} and pair.friend_id = ${other}
+  )`;
+}
+
+/** Whichever of the two did the blocking, they see nothing of each other. */
+export function noBlockBetween(one: UserId, other: UserId): Rule {
+  return sql`not exists (
+    select from blocks as block
+    where (block.blocker_id = ${one} and block.blocked_id = ${other})
+       or (block.blocker_id = ${other} and block.blocked_id = ${one})
+  )`;
+}
+
+/** The username, the avatar and the primary vehicle's name. */
+export function canSeeDriver(viewer: UserId, alias = 'users'): Rule {
+  return sql`(${column(alias, 'id')} = ${viewer} or (
+    ${column(alias, 'username')} is not null and ${noBlockBetween(viewer, column(alias, 'id'))}
+  ))`;
+}
+
+/** Every vehicle, with its build and photos. */
+export function canSeeGarage(viewer: UserId, alias = 'users'): Rule {
+  return sql`(${canSeeDriver(viewer, alias)} and (
+    ${column(alias, 'id')} = ${viewer}
+    or ${column(alias, 'visibility')} = 'everyone'
+    or ${areFriends(viewer, column(alias, 'id'))}
+  ))`;
+}
+
+export function canSeeContactLine(viewer: UserId, alias = 'users'): Rule {
+  return canSeeGarage(viewer, alias);
+}
+
+/** Whether they are online, and where and when they were last seen. */
+export function canSeeWhereabouts(viewer: UserId, alias = 'users'): Rule {
+  return sql`(${canSeeDriver(viewer, alias)}
+    and ${column(alias, 'visibility')} <> 'hidden'
+    and ${areFriends(viewer, column(alias, 'id'))})`;
+}

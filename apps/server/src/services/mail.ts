@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SECOND } from '@car-meet-map/contract/time';
+import nodemailer from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** A driver is waiting on the sign-in screen, so give up well before the app does. */
+const SMTP_TIMEOUT_MS = 8 * SECOND;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = nodemailer.createTransport({
+    url,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return { send: async (mail) => void (await transport.sendMail(envelope(mail, from))) };
+}
+
+/** Saves each mail as an .eml file and prints its subject. */
+export function localInbox(folder: string, from: string, print: (line: string) => void): Mailer {
+  const composer = nodemailer.createTransport({ streamTransport: true, buffer: true });
+  return {
+    async send(mail) {
+      const { message } = await composer.sendMail(envelope(mail, from));
+      const path = join(folder, `${Date.now()}-${randomUUID()}`);
+      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await writeFile(path, message);
+      await rename(path, `${path}.eml`);
+      print(`Mail for ${mail.to}: ${mail.subject}`);
+    },
+  };
+}
+
+interface Envelope extends Omit<Mail, 'to'> {
+  from: string;
+  to: { name: string; address: string };
+}
+
+/** Given as an object, the recipient is never parsed into a list of addresses. */
+function envelope(mail: Mail, from: string): Envelope {
+  return { ...mail, from, to: { name: '', address: mail.to } };
+}
