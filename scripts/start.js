@@ -1,0 +1,17 @@
+// Like everything in setup/, this is plain JavaScript: it runs on whichever Node the machine has.
+import { join } from 'node:path';
+import { handOver } from './setup/hand-over.js';
+import { ensureNode } from './setup/node.js';
+import { ensurePackages, ensureWebApp } from './setup/project.js';
+import { ROOT } from './setup/run.js';
+
+const args = process.argv.slice(2);
+const servesTheApp = args.length === 0 || (args.length === 1 && args[0] === 'serve');
+
+const node = ensureNode();
+ensurePackages();
+if (servesTheApp) ensureWebApp();
+
+// npm has moved to the project's root; relative paths mean the folder that the user is in.
+process.chdir(process.env.INIT_CWD ?? '.');
+handOver(node, [join(ROOT, 'apps/server/src/cli/main.ts'), ...args]);

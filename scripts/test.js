@@ -1,0 +1,43 @@
+import { availableParallelism } from 'node:os';
+import { ensureBrowser } from './setup/browser.js';
+import { ensureNode } from './setup/node.js';
+import { ensurePackages, ensureWebApp, EXPO_ENV } from './setup/project.js';
+import { announce, giveUp, run } from './setup/run.js';
+
+const node = ensureNode();
+
+function nodeTests(...patterns) {
+  const concurrency = `--test-concurrency=${availableParallelism()}`;
+  return run(node, ['--test', '--test-reporter=spec', concurrency, ...patterns]);
+}
+
+const serverTests = (names) => `apps/server/test/${names}.test.ts`;
+const inApp = (...args) => run('npm', ['exec', '-w', 'apps/mobile', '--', ...args], EXPO_ENV);
+
+const SUITES = {
+  quick: () => nodeTests('packages/*/test/*.test.ts', serverTests('{access,presence,sign-in}')),
+  packages: () => nodeTests('packages/*/test/*.test.ts'),
+  server: () => nodeTests(serverTests('*')),
+  extracts: () => nodeTests(serverTests('extracts/*')),
+  phone: () => inApp('jest'),
+  browser() {
+    const CHROMIUM = ensureBrowser();
+    ensureWebApp();
+    return run('npx', ['playwright', 'test', '--config', 'e2e'], { CHROMIUM });
+  },
+  bundles: () =>
+    inApp('expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/native'),
+};
+const BY_DEFAULT = ['packages', 'server', 'phone', 'browser'];
+
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : BY_DEFAULT;
+const unknown = chosen.find((name) => !Object.hasOwn(SUITES, name));
+if (unknown)
+  giveUp(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
+
+ensurePackages();
+const failed = chosen.filter((name) => {
+  announce(`Tests: ${name}`);
+  return !SUITES[name]();
+});
+if (failed.length > 0) giveUp(`Failed: ${failed.join(', ')}`);
