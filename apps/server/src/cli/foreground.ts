@@ -1,6 +1,14 @@
+import type { RunningServer } from './server.ts';
+import type { Settings } from './settings.ts';
+
 /** Settles at the first SIGINT or SIGTERM. Later ones are ignored: npm relays Ctrl-C twice more. */
 export function stopRequested(): Promise<void> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
   });
+}
+
+export function announceReady(what: string, server: RunningServer, settings: Settings): void {
+  console.log(`\n${what} is ready at ${server.context.publicUrl}`);
+  if (!settings.SMTP_URL) console.log('Sign in with any email address: its code is printed here.');
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { MINUTE, SECOND } from '@car-meet-map/contract/time';
 import { openDatabase, type Database } from '../db/database.ts';
+import { refuseMixingDemoData } from '../db/purpose.ts';
 import { transactOn } from '../db/transaction.ts';
 import type { Context } from '../features/context.ts';
 import type { Feature } from '../features/feature.ts';
@@ -55,6 +56,7 @@ export async function startServer(
     databaseUrl: settings.DATABASE_URL,
   });
   started.defer(() => database.close());
+  await refuseMixingDemoData(database.db, options.demo ?? false);
 
   const context = createContext(settings, options, database, publicUrlOf(settings, port));
   const features = await createFeatures(context, settings, options.demo ?? false);
