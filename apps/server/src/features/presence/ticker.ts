@@ -6,7 +6,7 @@ export interface Watcher {
   update(now: number): void;
 }
 
-const TICK_MS = 300;
+export const TICK_MS = 300;
 
 /** Sends give way this often, so that a large tick never holds up requests or positions. */
 const SLICE_MS = 4;
