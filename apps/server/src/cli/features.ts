@@ -10,6 +10,8 @@ import { systemFeature } from '../features/system/feature.ts';
 import type { Settings } from './settings.ts';
 import { wireGeo } from './wiring/geo.ts';
 import { wireMeets } from './wiring/meets.ts';
+import { wireSafety } from './wiring/safety.ts';
+import { wireSocial } from './wiring/social.ts';
 
 export async function createFeatures(
   context: Context,
@@ -32,5 +34,7 @@ export async function createFeatures(
     ...geo.features,
     routesFeature(context, geo.regions),
     ...wireMeets(context, settings),
+    ...wireSocial(context, settings),
+    ...wireSafety(context, settings),
   ];
 }

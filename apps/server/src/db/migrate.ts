@@ -5,6 +5,8 @@ import places from './migrations/002-places.ts';
 import routes from './migrations/003-routes.ts';
 import notices from './migrations/004-notices.ts';
 import meets from './migrations/005-meets.ts';
+import social from './migrations/006-social.ts';
+import safety from './migrations/007-safety.ts';
 import type { Db } from './schema.ts';
 
 /** A released migration is never edited: add another. */
@@ -14,6 +16,8 @@ const SCRIPTS: Record<string, string> = {
   '003-routes': routes,
   '004-notices': notices,
   '005-meets': meets,
+  '006-social': social,
+  '007-safety': safety,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -7,10 +7,14 @@ import type { MeetTables } from './tables/meets.ts';
 import type { PresenceTables } from './tables/presence.ts';
 import type { RelationshipTables } from './tables/relationships.ts';
 import type { RequestTables } from './tables/requests.ts';
+import type { SafetyTables } from './tables/safety.ts';
+import type { SocialTables } from './tables/social.ts';
 
 export interface Schema
   extends
     AccountTables,
+    SafetyTables,
+    SocialTables,
     MeetTables,
     NoticeTables,
     RouteTables,
