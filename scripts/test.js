@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
 import { ensureBrowser } from './setup/browser.js';
 import { ensureNode } from './setup/node.js';
+import { startPostgres } from './setup/postgres.js';
 import { ensurePackages, ensureWebApp, EXPO_ENV } from './setup/project.js';
 import { announce, giveUp, run } from './setup/run.js';
 
@@ -30,12 +32,17 @@ const SUITES = {
 };
 const BY_DEFAULT = ['packages', 'server', 'phone', 'browser'];
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : BY_DEFAULT;
+const { positionals, values } = parseArgs({
+  allowPositionals: true,
+  options: { postgres: { type: 'boolean' } },
+});
+const chosen = positionals.length > 0 ? positionals : BY_DEFAULT;
 const unknown = chosen.find((name) => !Object.hasOwn(SUITES, name));
 if (unknown)
   giveUp(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
 
 ensurePackages();
+if (values.postgres) process.env.TEST_DATABASE_URL = await startPostgres();
 const failed = chosen.filter((name) => {
   announce(`Tests: ${name}`);
   return !SUITES[name]();
