@@ -1,23 +1,11 @@
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import drivers from './migrations/001-drivers.ts';
-import places from './migrations/002-places.ts';
-import routes from './migrations/003-routes.ts';
-import notices from './migrations/004-notices.ts';
-import meets from './migrations/005-meets.ts';
-import social from './migrations/006-social.ts';
-import safety from './migrations/007-safety.ts';
 import type { Db } from './schema.ts';
 
 /** A released migration is never edited: add another. */
 const SCRIPTS: Record<string, string> = {
   '001-drivers': drivers,
-  '002-places': places,
-  '003-routes': routes,
-  '004-notices': notices,
-  '005-meets': meets,
-  '006-social': social,
-  '007-safety': safety,
 };
 
 export async function migrate(db: Db): Promise<void> {

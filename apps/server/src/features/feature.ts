@@ -27,6 +27,8 @@ export interface Call<E extends Endpoint> {
   params: ParamsOf<E>;
   query: QueryOf<E>;
   body: E extends { upload: object } ? Buffer : BodyOf<E>;
+  /** This server's address as the caller wrote it, which a phone on the same network can reach. */
+  origin: string;
   /** The network address, for limits only. */
   address: string;
   /**

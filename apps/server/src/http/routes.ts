@@ -77,6 +77,7 @@ function answer(
   const bytes = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
   const call = {
     caller,
+    origin: originOf(request, context.publicUrl),
     address: request.ip,
     params: parseParams(params, request.params),
     query: endpoint.query && parseInput(endpoint.query, { ...(request.query as object) }),
@@ -89,6 +90,11 @@ function answer(
   return repeatable && caller && typeof key === 'string' && key !== ''
     ? respondOnce(context, { userId: caller.userId, key, url, body: bytes }, respond)
     : respond(context.transact);
+}
+
+/** A proxy that ends HTTPS may hide the scheme, so the public address wins where its host is used. */
+function originOf({ protocol, host }: FastifyRequest, publicUrl: string): string {
+  return publicUrl.endsWith(`//${host}`) ? publicUrl : `${protocol}://${host}`;
 }
 
 /** A malformed id names nothing, so it is missing rather than invalid. */
