@@ -79,9 +79,13 @@ export async function launchServer(env = {}, options = {}) {
       await running.stop();
       await storage.remove();
     },
-    async restart() {
+    async restart(whileDown = async () => {}) {
       await running.stop();
-      running = await start(Number(new URL(url).port));
+      try {
+        await whileDown();
+      } finally {
+        running = await start(Number(new URL(url).port));
+      }
     },
   };
 }

@@ -1,0 +1,157 @@
+import type { LatLng } from '@car-meet-map/contract/geometry';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { MapView } from '../../platform/map/MapView';
+import { useAccount } from '../../session/account';
+import { useServerConfig } from '../../session/queries';
+import { Button, IconButton } from '../../ui/Button';
+import { countOf } from '../../ui/format';
+import { CloseIcon, ListIcon, LocateIcon } from '../../ui/icons';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide, useTheme } from '../../ui/theme';
+import { LiveBar } from '../presence/LiveBar';
+import { usePresence } from '../presence/presence-context';
+import { ProfileButton } from '../profile/ProfileButton';
+import { useMapCamera } from './camera';
+import { DriverList } from './DriverList';
+import { DriverSheet } from './DriverSheet';
+import { useLiveMap, useMapChoice } from './live-map-context';
+import { MapNotices } from './MapNotices';
+import { PinArt } from './pin-art';
+import { TypeChips } from './TypeChips';
+
+const BAR_HEIGHT = 56;
+const CONTROLS_WIDTH = 460;
+
+/** From here on a crowd opens as a list, since zooming in will not part cars in one car park. */
+const LIST_FROM_ZOOM = 16;
+
+export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode {
+  const [{ api }, { demo, map }] = [useAccount(), useServerConfig()];
+  const [liveMap, presence] = [useLiveMap(), usePresence()];
+  const { ref, initial, showMe, zoomIn } = useMapCamera();
+  const [theme, styles, wide, insets] = [useTheme(), useStyles(), useIsWide(), useSafeAreaInsets()];
+  const selectedId = useMapChoice((choices) => choices.selectedId);
+  const [list, setList] = useState<{ only?: string[] }>();
+
+  useEffect(() => {
+    if (visible) return liveMap.run(new PinArt(theme, (path) => api.url(path)));
+  }, [visible, liveMap, theme, api]);
+
+  function closeSheets(): void {
+    liveMap.select(undefined);
+    setList(undefined);
+  }
+
+  function openMarker(id: string): void {
+    const crowd = liveMap.crowd(id);
+    if (!crowd) return;
+    closeSheets();
+    const zoom = liveMap.choices.getState().viewport?.zoom ?? 0;
+    if (crowd.userIds[0] === id) liveMap.select(id);
+    else if (zoom >= LIST_FROM_ZOOM) setList({ only: crowd.userIds });
+    else zoomIn(crowd, 2);
+  }
+
+  function pressMap(place: LatLng): void {
+    if (selectedId || list) closeSheets();
+    else if (presence.state.getState().droppedPin) presence.dropPin(place);
+  }
+
+  function dropPinInDemoCity(): void {
+    presence.dropPin(map.home);
+    showMe();
+  }
+
+  async function goLive(): Promise<void> {
+    if (await presence.locate()) showMe();
+    else if (demo) dropPinInDemoCity();
+    else return;
+    presence.goLive();
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MapView
+        ref={ref}
+        styleUrl={api.url(map.styles[theme.name])}
+        initialCamera={initial}
+        markers={liveMap.markers}
+        insetBottom={BAR_HEIGHT + GUTTER + 4}
+        onViewportChange={(viewport) => liveMap.choices.setState({ viewport })}
+        onMarkerPress={openMarker}
+        onMapPress={pressMap}
+      />
+      <View style={[styles.overlay, { top: insets.top + 12 }]}>
+        {!wide && (
+          <Row style={styles.header}>
+            <ListButton onPress={() => (liveMap.select(undefined), setList({}))} />
+            <ProfileButton />
+          </Row>
+        )}
+        <TypeChips />
+        <Column gap={6} style={styles.notices}>
+          <MapNotices onDropPin={dropPinInDemoCity} />
+        </Column>
+      </View>
+      <Row gap={10} style={styles.controls}>
+        <LiveBar onGoLive={() => void goLive()} />
+        <IconButton
+          icon={LocateIcon}
+          label="Show where I am"
+          style={[styles.floating, styles.locate]}
+          onPress={() => void presence.locate().then(showMe)}
+        />
+      </Row>
+      <View style={[styles.sheets, wide && styles.sideSheets]}>
+        {selectedId && <DriverSheet key={selectedId} userId={selectedId} onClose={closeSheets} />}
+        {list && !selectedId && (
+          <Sheet label="Drivers" onClose={closeSheets}>
+            <Row style={styles.spread}>
+              <Text variant="heading">{list.only ? 'On this spot' : 'Live in view'}</Text>
+              <IconButton plain icon={CloseIcon} label="Close" onPress={closeSheets} />
+            </Row>
+            <DriverList only={list.only} />
+          </Sheet>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function ListButton({ onPress }: { onPress(): void }): ReactNode {
+  const drivers = countOf(
+    useStore(useLiveMap().drivers, (pins) => pins.length),
+    'driver',
+  );
+  return (
+    <Button
+      compact
+      icon={ListIcon}
+      label={`${drivers} in view`}
+      style={useStyles().floating}
+      onPress={onPress}
+    />
+  );
+}
+
+// Touches between the controls must reach the map.
+const SEE_THROUGH = { pointerEvents: 'box-none' } as const;
+const FULL_WIDTH = { ...SEE_THROUGH, position: 'absolute', left: 0, right: 0 } as const;
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, overflow: 'hidden' },
+  overlay: { ...FULL_WIDTH, gap: 6 },
+  header: { ...SEE_THROUGH, justifyContent: 'space-between', paddingHorizontal: GUTTER },
+  notices: { ...SEE_THROUGH, maxWidth: CONTROLS_WIDTH, paddingHorizontal: GUTTER },
+  controls: { ...FULL_WIDTH, bottom: GUTTER, maxWidth: CONTROLS_WIDTH, paddingHorizontal: GUTTER },
+  floating: { borderWidth: 1, borderColor: theme.line, backgroundColor: theme.surface },
+  locate: { width: BAR_HEIGHT, height: BAR_HEIGHT },
+  sheets: { ...FULL_WIDTH, top: 0, bottom: 0 },
+  sideSheets: { left: 'auto', right: GUTTER, width: PANEL_WIDTH },
+  spread: { justifyContent: 'space-between' },
+}));

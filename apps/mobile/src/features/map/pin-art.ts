@@ -1,0 +1,88 @@
+import type { PinCard } from '@car-meet-map/contract/presence';
+import type { Drawing, Shape } from '../../platform/map/types';
+import { initialsOf } from '../../ui/Avatar';
+import { FONTS, ringColor, type Theme } from '../../ui/theme';
+
+const MAX_KEPT = 1000;
+
+const disc = (size: number, fill: string, opacity?: number): Shape => ({
+  kind: 'pill',
+  width: size,
+  height: size,
+  fill,
+  opacity,
+});
+const words = (text: string, size: number, fill: string, y = 0): Shape => ({
+  kind: 'text',
+  font: FONTS.display,
+  text,
+  size,
+  fill,
+  y,
+});
+
+/** The markers' pictures. Each is made once, so the map can tell that it has not changed. */
+export class PinArt {
+  readonly #theme: Theme;
+  readonly #resolveUrl: (path: string) => string;
+  readonly #made = new Map<string, Drawing>();
+
+  constructor(theme: Theme, resolveUrl: (path: string) => string) {
+    this.#theme = theme;
+    this.#resolveUrl = resolveUrl;
+  }
+
+  driver({ username, photo_url, vehicle_type: type }: PinCard, selected: boolean): Drawing {
+    const theme = this.#theme;
+    const size = selected ? 56 : 42;
+    const initials = initialsOf(username);
+    return this.#once(`${initials} ${type} ${size} ${photo_url}`, size + 16, () => {
+      const color = ringColor(theme, type);
+      const shapes = [
+        disc(size, color),
+        disc(size - 5, theme.raised),
+        words(initials, size * 0.4, theme.text, -1),
+      ];
+      if (photo_url)
+        shapes.push({ kind: 'photo', url: this.#resolveUrl(photo_url), size: size - 5 });
+      // The badge names the type, so that colour is never the only cue.
+      if (type) {
+        const y = size / 2 - 1;
+        shapes.push({ kind: 'pill', width: 11 + type.length * 4.8, height: 14, fill: color, y });
+        shapes.push(words(type.toUpperCase(), 10.5, theme.background, y));
+      }
+      return shapes;
+    });
+  }
+
+  crowd(count: number): Drawing {
+    const { text, background } = this.#theme;
+    const label = count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+    const size = 34 + 4 * label.length;
+    return this.#once(`crowd ${label}`, size + 10, () => [
+      disc(size + 10, text, 0.16),
+      disc(size, text),
+      words(label, 19, background),
+    ]);
+  }
+
+  me(live: boolean): Drawing {
+    const color = live ? this.#theme.live : this.#theme.me;
+    return this.#once(`me ${live}`, 46, () => [
+      disc(46, color, 0.22),
+      disc(22, '#FFFFFF'),
+      disc(16, color),
+    ]);
+  }
+
+  #once(name: string, size: number, draw: () => Shape[]): Drawing {
+    if (this.#made.size > MAX_KEPT) this.#made.clear();
+    const drawing = this.#made.get(name) ?? {
+      key: `${this.#theme.name} ${name}`,
+      size,
+      shapes: draw(),
+    };
+    this.#made.set(name, drawing);
+    return drawing;
+  }
+}

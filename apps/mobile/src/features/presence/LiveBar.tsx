@@ -1,0 +1,117 @@
+import type { Visibility } from '@car-meet-map/contract/users';
+import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useSocketStatus } from '../../session/account';
+import { useMe } from '../../session/queries';
+import { Button } from '../../ui/Button';
+import { Dot } from '../../ui/Chip';
+import { Dialog } from '../../ui/Dialog';
+import { Column, Row, Touchable } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { themedStyles, TOUCH, useTheme } from '../../ui/theme';
+import { MyVisibility } from '../profile/VisibilityChoice';
+import type { PresenceState } from './presence';
+import { usePresence, usePresenceState } from './presence-context';
+
+const AUDIENCE: Record<Visibility, string> = {
+  everyone: 'Everyone can see you',
+  friends: 'Friends only',
+  hidden: 'Nobody can see you',
+};
+
+const AUDIENCE_TO_BE: Record<Visibility, string> = {
+  everyone: 'Go live for everyone',
+  friends: 'Go live for friends',
+  hidden: 'Set to hidden',
+};
+
+const SIGNAL: Record<PresenceState['signal'], string> = {
+  good: "You're live",
+  searching: 'Live · Finding you',
+  weak: 'Live · Weak GPS',
+  lost: 'Live · No GPS',
+  off: 'Live · No GPS',
+};
+
+function describe(
+  { sharing, signal }: Pick<PresenceState, 'sharing' | 'signal'>,
+  visibility: Visibility,
+  connected: boolean,
+): [title: string, detail: string] {
+  if (sharing === 'off') return ["You're offline", AUDIENCE_TO_BE[visibility]];
+  if (sharing === 'interrupted') return ['Sharing stopped', AUDIENCE_TO_BE[visibility]];
+  if (!connected) return ['Sharing paused', 'Resumes with signal'];
+  return [visibility === 'hidden' ? "You're hidden" : SIGNAL[signal], AUDIENCE[visibility]];
+}
+
+/** Always says whether I am live and who can see me. */
+export function LiveBar({ onGoLive }: { onGoLive(): void }): ReactNode {
+  const [presence, theme, styles] = [usePresence(), useTheme(), useStyles()];
+  const state = usePresenceState(useShallow(({ sharing, signal }) => ({ sharing, signal })));
+  const { visibility } = useMe();
+  const connected = useSocketStatus() === 'ready';
+  const [choosing, setChoosing] = useState(false);
+
+  const live = state.sharing === 'live';
+  const shown = live && connected && visibility !== 'hidden';
+  const [title, detail] = describe(state, visibility, connected);
+  return (
+    <Row gap={0} style={[styles.bar, shown && { borderColor: theme.live }]}>
+      <Touchable
+        label={`${title}. ${detail}. Change who can see me`}
+        onPress={() => setChoosing(true)}
+        style={styles.status}
+      >
+        <Dot size={10} color={shown ? theme.live : theme.quiet} />
+        <Column gap={0} grow aria-live="polite">
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="small">{detail}</Text>
+        </Column>
+      </Touchable>
+      {live ? (
+        <Button
+          compact
+          label="Go offline"
+          style={styles.button}
+          onPress={() => presence.goOffline()}
+        />
+      ) : (
+        <Button
+          compact
+          kind="primary"
+          label={state.sharing === 'off' ? 'Go live' : 'Resume'}
+          style={styles.button}
+          onPress={onGoLive}
+        />
+      )}
+      {choosing && (
+        <Dialog title="Who can see you?" closeLabel="Done" onClose={() => setChoosing(false)}>
+          <MyVisibility />
+        </Dialog>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    flex: 1,
+    padding: 5,
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.surface,
+  },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH,
+    paddingLeft: 12,
+  },
+  title: { fontSize: 16, lineHeight: 20 },
+  button: { borderRadius: 22 },
+}));

@@ -1,0 +1,149 @@
+import { getMe, MAX_CONTACT_LINE, meInput, updateMe } from '@car-meet-map/contract/users';
+import { listVehicles } from '@car-meet-map/contract/vehicles';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Loaded, WriteFailure } from '../../session/feedback';
+import { useMe, useRead } from '../../session/queries';
+import { chooseUnits, useUnits } from '../../session/units';
+import { useWrite } from '../../session/writes';
+import { Button } from '../../ui/Button';
+import { Chip, Tag } from '../../ui/Chip';
+import { Field, submitter, VERBATIM } from '../../ui/Field';
+import { ChevronIcon, PlusIcon } from '../../ui/icons';
+import { Column, Row, Touchable } from '../../ui/layout';
+import { LeaveGuard } from '../../ui/LeaveGuard';
+import { goBack } from '../../ui/navigation';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { AvatarEditor } from './AvatarEditor';
+import { BuildCard, nameOf } from './BuildCard';
+import { SignOutButton } from './SignOutButton';
+import { MyVisibility } from './VisibilityChoice';
+
+const details = meInput.pick(['username', 'contact_line']);
+
+export function MyProfileScreen(): ReactNode {
+  const me = useMe();
+  const form = useForm({
+    resolver: yupResolver(details),
+    defaultValues: { username: me.username ?? '', contact_line: me.contact_line ?? '' },
+  });
+  const saving = useWrite(updateMe, {
+    form,
+    refreshes: [getMe],
+    onDone: (saved) =>
+      form.reset({ username: saved.username ?? '', contact_line: saved.contact_line ?? '' }),
+  });
+  const submit = submitter(form, (body) => saving.send({ body }));
+  const { isDirty } = form.formState;
+
+  const footer = (
+    <>
+      <WriteFailure failure={saving.failure && { message: saving.failure.message }} />
+      <Button kind="primary" label="Save changes" busy={saving.busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title="Profile and garage" onBack={goBack} footer={isDirty && footer}>
+      <AvatarEditor user={me} />
+      <Field
+        control={form.control}
+        name="username"
+        label="Username"
+        onSubmitEditing={submit}
+        {...VERBATIM}
+      />
+      <Field
+        control={form.control}
+        name="contact_line"
+        label="Contact line"
+        placeholder="How other drivers can reach you"
+        limit={MAX_CONTACT_LINE}
+        onSubmitEditing={submit}
+      />
+      <Section title="Garage">
+        <MyGarage />
+      </Section>
+      <Section title="Who sees my pin when I'm live">
+        <MyVisibility />
+      </Section>
+      <Section title="Distances">
+        <UnitsChoice />
+      </Section>
+      <Section title="Account">
+        <Text tone="quiet">{`Signed in as ${me.email}`}</Text>
+        <SignOutButton />
+      </Section>
+      <LeaveGuard unsaved={isDirty} />
+    </Screen>
+  );
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Column gap={8} style={{ marginTop: 6 }}>
+      <Text variant="section">{title}</Text>
+      {children}
+    </Column>
+  );
+}
+
+function MyGarage(): ReactNode {
+  const { quiet, accentText } = useTheme();
+  return (
+    <Loaded query={useRead(listVehicles)}>
+      {({ items }) => (
+        <>
+          {items.map((vehicle) => (
+            <Touchable
+              key={vehicle.id}
+              label={`Edit ${nameOf(vehicle)}`}
+              onPress={() => router.push(`/vehicle/${vehicle.id}`)}
+            >
+              <BuildCard
+                vehicle={vehicle}
+                accessory={
+                  <>
+                    {vehicle.is_primary && <Tag text="Primary" color={accentText} />}
+                    <ChevronIcon color={quiet} size={20} />
+                  </>
+                }
+              />
+            </Touchable>
+          ))}
+          {items.length === 0 && (
+            <Text tone="quiet">Add what you drive, and your pin takes its colour.</Text>
+          )}
+          <Button
+            icon={PlusIcon}
+            label="Add a vehicle"
+            onPress={() => router.push('/vehicle/new')}
+          />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function UnitsChoice(): ReactNode {
+  const units = useUnits();
+  return (
+    <Row role="radiogroup" aria-label="Distances" gap={8}>
+      <Chip
+        role="radio"
+        label="Kilometres"
+        selected={units === 'metric'}
+        onPress={() => chooseUnits('metric')}
+      />
+      <Chip
+        role="radio"
+        label="Miles"
+        selected={units === 'imperial'}
+        onPress={() => chooseUnits('imperial')}
+      />
+    </Row>
+  );
+}

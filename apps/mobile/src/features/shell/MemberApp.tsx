@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOpenSocket } from '../../session/account';
+import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
+import { useFriendEvents } from '../friends/friend-events';
+import { LiveMapProvider } from '../map/live-map-context';
+import { MapScreen } from '../map/MapScreen';
+import { PresenceProvider } from '../presence/presence-context';
+
+export function MemberApp(): ReactNode {
+  const [styles, wide] = [useStyles(), useIsWide()];
+  useOpenSocket();
+  useFriendEvents();
+  return (
+    <PresenceProvider>
+      <LiveMapProvider>
+        <View style={styles.window}>
+          <View style={wide ? styles.panel : styles.rest}>
+            <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
+          </View>
+          {wide && <MapScreen />}
+        </View>
+      </LiveMapProvider>
+    </PresenceProvider>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  window: { flex: 1, flexDirection: 'row' },
+  panel: { width: PANEL_WIDTH, borderRightWidth: 1, borderColor: theme.line },
+  rest: { flex: 1 },
+  screen: { backgroundColor: theme.background },
+}));

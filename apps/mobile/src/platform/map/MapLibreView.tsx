@@ -1,0 +1,71 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { AttributionControl, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
+import './maplibre-controls.css';
+import { addMarkerLayer, showMarkers } from './maplibre-markers';
+import { FLIGHT_MS, MARKERS, MAX_ZOOM, topMarkerId } from './marker-layer';
+import type { MapViewProps } from './types';
+
+setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
+
+export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
+  const { styleUrl, markers, insetBottom } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const mapRef = useRef<MapLibre>(null);
+  const latest = useEffectEvent(() => props);
+
+  useEffect(() => {
+    const element = container.current as HTMLDivElement;
+    const { lat, lng, zoom } = latest().initialCamera;
+    const map = new MapLibre({
+      container: element,
+      center: [lng, lat],
+      zoom,
+      maxZoom: MAX_ZOOM,
+      maxPitch: 0,
+      dragRotate: false,
+      fadeDuration: 0,
+      attributionControl: false,
+    });
+    map.touchZoomRotate.disableRotation();
+    map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
+    mapRef.current = map;
+    // Lets browser tests ask the map what it draws.
+    Object.assign(element, { map });
+
+    function reportViewport(): void {
+      const [[west, south], [east, north]] = map.getBounds().toArray();
+      const box = [west, south, east, north] as const;
+      latest().onViewportChange({ ...map.getCenter().wrap(), zoom: map.getZoom(), box });
+    }
+    reportViewport();
+    map.on('moveend', reportViewport);
+    map.on('style.load', () => {
+      addMarkerLayer(map);
+      showMarkers(map, markers.getState());
+    });
+    map.on('click', ({ point, lngLat }) => {
+      const id = topMarkerId(map.queryRenderedFeatures(point, { layers: [MARKERS] }));
+      if (id) latest().onMarkerPress(id);
+      else latest().onMapPress(lngLat.wrap());
+    });
+    const unsubscribe = markers.subscribe((shown) => showMarkers(map, shown));
+
+    return () => {
+      unsubscribe();
+      map.remove();
+    };
+  }, [markers]);
+
+  useEffect(() => void mapRef.current?.setStyle(styleUrl, { diff: false }), [styleUrl]);
+
+  useImperativeHandle(ref, () => ({
+    flyTo({ lat, lng, zoom }, coveredBelow = 0) {
+      const offset: [number, number] = [0, -coveredBelow / 2];
+      mapRef.current?.flyTo({ center: [lng, lat], zoom, offset, duration: FLIGHT_MS });
+    },
+  }));
+
+  const style = { position: 'absolute', inset: 0, '--inset-bottom': `${insetBottom}px` } as const;
+  return <div ref={container} style={style} data-testid="map" />;
+}

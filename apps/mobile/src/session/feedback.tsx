@@ -1,0 +1,51 @@
+/** How screens show that a read or a write has not worked. */
+import { ApiError } from '@car-meet-map/contract/errors';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { AlertIcon, OfflineIcon } from '../ui/icons';
+import { Column, Row } from '../ui/layout';
+import { Loading, StateMessage } from '../ui/StateMessage';
+import { ErrorText } from '../ui/Text';
+import { useIsOnline, useSocketStatus } from './account';
+import { describeError, type Failure } from './writes';
+
+export function WriteFailure({ failure }: { failure?: Failure }): ReactNode {
+  if (!failure) return null;
+  return (
+    <Row>
+      <Column grow>
+        <ErrorText>{failure.message}</ErrorText>
+      </Column>
+      {failure.retry && <Button compact label="Retry" onPress={failure.retry} />}
+    </Row>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** What was loaded stays up when a refresh fails, unless the server says that it is gone. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const { data, error, isFetching, refetch } = query;
+  if (error instanceof ApiError && error.status === 404) {
+    return <StateMessage icon={AlertIcon} title="Not here" body={error.message} />;
+  }
+  if (data !== undefined) return children(data);
+  if (!error) return <Loading />;
+  return (
+    <StateMessage icon={OfflineIcon} title="Couldn't load this" body={describeError(error)}>
+      <Button label="Retry" busy={isFetching} onPress={() => void refetch()} />
+    </StateMessage>
+  );
+}
+
+export function ConnectionBanner(): ReactNode {
+  const [online, status] = [useIsOnline(), useSocketStatus()];
+  if (online && status !== 'reconnecting') return null;
+  const title = online ? 'Reconnecting' : 'Offline';
+  return <Banner icon={OfflineIcon} title={title} body="Drivers will be back when you are." />;
+}

@@ -1,0 +1,66 @@
+import type { Input, InputArgs, Output } from '@car-meet-map/client/api';
+import { getConfig, type ServerConfig } from '@car-meet-map/contract/config';
+import type { Endpoint } from '@car-meet-map/contract/endpoint';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@car-meet-map/contract/paging';
+import { getMe, type Me } from '@car-meet-map/contract/users';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { Schema } from 'yup';
+import { useAccount } from './account';
+
+type Freshness = Pick<UseQueryOptions<never>, 'staleTime' | 'gcTime'> & {
+  refetchInterval?: number;
+};
+
+/** The first part of a query's key, which is all that refreshing needs. */
+export const keyOf = ({ path }: Endpoint): [string] => [path];
+
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input?: Input<E>,
+  freshness?: Freshness,
+): UseQueryResult<Output<E>> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: input ? [...keyOf(endpoint), input] : keyOf(endpoint),
+    queryFn: ({ signal }) => api.call(endpoint, ...([{ ...input, signal }] as InputArgs<E>)),
+    ...(freshness as object),
+  });
+}
+
+type AnyList = Endpoint & { path: '/'; query: Schema<PageQuery>; reply: Schema<Page<unknown>> };
+type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
+
+/** Every page of a list that is sorted or grouped on the phone. */
+export function useReadAll<E extends Endpoint>(
+  endpoint: E,
+  freshness?: Freshness,
+): UseQueryResult<ItemOf<E>[]> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...keyOf(endpoint), 'all'],
+    async queryFn({ signal }) {
+      const items: unknown[] = [];
+      let cursor: string | undefined;
+      do {
+        const query = { cursor, limit: MAX_PAGE_SIZE };
+        const page = await api.call(endpoint as Endpoint as AnyList, { query, signal });
+        items.push(...page.items);
+        cursor = page.next ?? undefined;
+      } while (cursor);
+      return items as ItemOf<E>[];
+    },
+    ...(freshness as object),
+  });
+}
+
+const RARELY = { staleTime: 60_000 };
+
+/** Signed-in screens render only once this has loaded. */
+export function useMe(): Me {
+  return useRead(getMe, undefined, RARELY).data as Me;
+}
+
+/** Signed-in screens render only once this has loaded. */
+export function useServerConfig(): ServerConfig {
+  return useRead(getConfig, undefined, RARELY).data as ServerConfig;
+}

@@ -1,0 +1,69 @@
+import type { VehicleType } from '@car-meet-map/contract/vehicles';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row, Touchable } from './layout';
+import { Text } from './Text';
+import { themedStyles, TOUCH, useTheme } from './theme';
+
+interface ChipProps {
+  label: string;
+  role: 'checkbox' | 'radio';
+  selected: boolean;
+  dot?: string;
+  onPress(): void;
+}
+
+export function Chip({ label, role, selected, dot, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap={7} style={[styles.chip, selected && styles.selected]}>
+        {dot && <Dot color={dot} size={9} />}
+        <Text variant="label" style={[styles.text, selected && styles.selectedText]}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Dot({ color, size }: { color: string; size: number }): ReactNode {
+  return <View style={{ width: size, height: size, borderRadius: size, backgroundColor: color }} />;
+}
+
+export function Tag({ text, color }: { text: string; color: string }): ReactNode {
+  return (
+    <View style={[useStyles().tag, { backgroundColor: `${color}1F` }]}>
+      <Text variant="label" style={{ color, fontSize: 13 }}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function TypeTag({ type }: { type: VehicleType }): ReactNode {
+  return <Tag text={type} color={useTheme().types[type]} />;
+}
+
+const useStyles = themedStyles((theme) => ({
+  target: { minHeight: TOUCH, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    minWidth: TOUCH,
+    paddingHorizontal: 14,
+    borderRadius: 99,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.surface,
+  },
+  selected: { backgroundColor: theme.text, borderColor: theme.text },
+  text: { fontSize: 15 },
+  selectedText: { color: theme.background },
+  tag: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 7 },
+}));

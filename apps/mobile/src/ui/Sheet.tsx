@@ -1,0 +1,52 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { GUTTER, themedStyles } from './theme';
+
+const MAX_SHARE_OF_WINDOW = 0.62;
+
+interface Props {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of its parent, as tall as its content, and leaves the rest usable. */
+export function Sheet({ label, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={label}
+      enablePanDownToClose
+      maxDynamicContentSize={height * MAX_SHARE_OF_WINDOW}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView testID="sheet" contentContainerStyle={styles.content}>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  background: {
+    backgroundColor: theme.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  handle: { width: 40, backgroundColor: theme.quiet, opacity: 0.5 },
+  content: { gap: 14, padding: GUTTER, paddingTop: 2 },
+}));

@@ -1,0 +1,28 @@
+// One import each: the package's index would put every icon in the bundle.
+export type { LucideIcon as Icon } from 'lucide-react-native';
+export { default as BackIcon } from 'lucide-react-native/icons/arrow-left';
+export { default as AtIcon } from 'lucide-react-native/icons/at-sign';
+export { default as CameraIcon } from 'lucide-react-native/icons/camera';
+export { default as CarIcon } from 'lucide-react-native/icons/car-front';
+export { default as CheckIcon } from 'lucide-react-native/icons/check';
+export { default as ChevronIcon } from 'lucide-react-native/icons/chevron-right';
+export { default as AlertIcon } from 'lucide-react-native/icons/circle-alert';
+export { default as MoreIcon } from 'lucide-react-native/icons/ellipsis-vertical';
+export { default as HiddenIcon } from 'lucide-react-native/icons/eye-off';
+export { default as DemoIcon } from 'lucide-react-native/icons/flask-conical';
+export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
+export { default as AddPhotoIcon } from 'lucide-react-native/icons/image-plus';
+export { default as ListIcon } from 'lucide-react-native/icons/list';
+export { default as LocateIcon } from 'lucide-react-native/icons/locate-fixed';
+export { default as NoLocationIcon } from 'lucide-react-native/icons/locate-off';
+export { default as LockIcon } from 'lucide-react-native/icons/lock';
+export { default as SignOutIcon } from 'lucide-react-native/icons/log-out';
+export { default as MapIcon } from 'lucide-react-native/icons/map';
+export { default as PinIcon } from 'lucide-react-native/icons/map-pin';
+export { default as NavigateIcon } from 'lucide-react-native/icons/navigation';
+export { default as PlusIcon } from 'lucide-react-native/icons/plus';
+export { default as SearchIcon } from 'lucide-react-native/icons/search';
+export { default as AddFriendIcon } from 'lucide-react-native/icons/user-plus';
+export { default as FriendsIcon } from 'lucide-react-native/icons/users';
+export { default as OfflineIcon } from 'lucide-react-native/icons/wifi-off';
+export { default as CloseIcon } from 'lucide-react-native/icons/x';

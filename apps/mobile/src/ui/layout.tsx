@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { GUTTER, RADIUS, useTheme } from './theme';
+
+interface StackProps extends ViewProps {
+  gap?: number;
+  /** Takes the room that its neighbours leave. */
+  grow?: boolean;
+}
+
+export function Column({ gap = 12, grow, style, ...rest }: StackProps): ReactNode {
+  return <View style={[{ gap }, grow && { flex: 1 }, style]} {...rest} />;
+}
+
+export function Row({ style, ...rest }: StackProps): ReactNode {
+  return <Column style={[{ flexDirection: 'row', alignItems: 'center' }, style]} {...rest} />;
+}
+
+export function Card({ raised, style, ...rest }: StackProps & { raised?: boolean }): ReactNode {
+  const backgroundColor = useTheme()[raised ? 'raised' : 'surface'];
+  return (
+    <Column
+      style={[{ backgroundColor, borderRadius: RADIUS, padding: GUTTER - 2 }, style]}
+      {...rest}
+    />
+  );
+}
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Required, so that nothing can be tapped that a screen reader cannot name. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Touchable({ label, style, disabled, ...rest }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.6 }]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  workers: 2,
+  // Without a GPU the map is drawn in software, which is slow.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    locale: 'en-SE',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: process.env.CHROMIUM || undefined },
+  },
+});
