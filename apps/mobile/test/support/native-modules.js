@@ -1,0 +1,42 @@
+// Stand-ins for what needs a real phone. Everything above them is the app's own code.
+require('@rnmapbox/maps/setup-jest');
+require('react-native-gesture-handler/jestSetup');
+
+const ReactNative = require('react-native');
+jest.spyOn(ReactNative, 'findNodeHandle', 'get').mockReturnValue(() => 1);
+Object.assign(ReactNative.NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'camerachanged',
+  MapIdle: 'mapidle',
+});
+
+for (const [name, value] of Object.entries(global.nodeNetwork)) {
+  Object.defineProperty(global, name, { value, configurable: true, writable: true });
+}
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+
+// Loaded now, or the router's test library swaps it for a mock that the bottom sheet cannot run on.
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
+// The bottom sheet draws a warning about its own hooks with every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

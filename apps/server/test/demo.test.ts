@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { Api } from '@car-meet-map/client/api';
+import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
+import { listFriends, sendFriendRequest } from '@car-meet-map/contract/friends';
+import { metresBetween } from '@car-meet-map/contract/geometry';
+import { updateMe } from '@car-meet-map/contract/users';
+import { BUNDLED_REGION } from '../src/geo/region.ts';
+import { readRoads } from '../src/geo/roads.ts';
+import { runCommand } from './support/command.ts';
+import { freshStorage } from './support/database.ts';
+import { eventually } from './support/expect.ts';
+import { connect } from './support/socket.ts';
+
+const { env, remove } = await freshStorage();
+after(remove);
+
+/** A point on a straight stretch is as far from its two ends as they are from each other. */
+const isOn = ({ points }, place) =>
+  points.some(
+    (to, n) =>
+      n > 0 &&
+      metresBetween(points[n - 1], place) + metresBetween(place, to) <
+        metresBetween(points[n - 1], to) + 2,
+  );
+
+test('simulated drivers follow the roads and accept requests, and `serve` has none', async () => {
+  const demo = runCommand([], env);
+  const url = await demo.ready();
+  const email = 'newcomer@example.com';
+  await new Api({ baseUrl: url }).call(requestCode, { body: { email } });
+  const body = { email, code: await demo.printed(/Mail for .*: (\d{6})/) };
+  const { token } = await new Api({ baseUrl: url }).call(verifyCode, { body });
+  const api = new Api({ baseUrl: url, token });
+  await api.call(updateMe, { body: { username: 'newcomer' } });
+
+  const { pins, watch, socket } = await connect({ url, token });
+  watch(BUNDLED_REGION.bounds);
+  await eventually(() => assert.equal(pins.size, 40));
+  const first = new Map(pins);
+  await eventually(() => {
+    for (const [id, pin] of pins) assert.ok(metresBetween(pin, first.get(id)) > 1);
+  });
+  const roads = await readRoads(BUNDLED_REGION.osmFile);
+  for (const pin of pins.values()) {
+    assert.ok(pin.simulated && roads.some((road) => isOn(road, pin)), pin.username);
+  }
+
+  await api.call(sendFriendRequest, { body: { username: 'r34_sim' } });
+  await eventually(async () => {
+    assert.partialDeepStrictEqual((await api.call(listFriends)).items, [{ online: true }]);
+  });
+  socket.close();
+  assert.equal(await demo.stop(), 0);
+  assert.doesNotMatch(demo.output(), /stumbled/);
+
+  const serve = runCommand(['serve'], { ...env, DATA_DIR: join(env.DATA_DIR, 'demo') });
+  assert.equal(await serve.exited, 1);
+  assert.match(serve.output(), /holds the demo's simulated drivers/);
+});

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { getConfig } from '@car-meet-map/contract/config';
+import { VectorTile } from '@mapbox/vector-tile';
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { PbfReader } from 'pbf';
+import sharp from 'sharp';
+import { mapConfig } from '../src/features/map/feature.ts';
+import { BUNDLED_REGION } from '../src/geo/region.ts';
+import { startTestServer } from './support/server.ts';
+
+const server = await startTestServer();
+const { map } = await server.anonymous.call(getConfig);
+const style = await (await fetch(server.url + map.styles.dark)).json();
+
+function tileOf(source, z, lat, lng) {
+  const x = ((lng + 180) / 360) * 2 ** z;
+  const y = ((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2) * 2 ** z;
+  const url = style.sources[source].tiles[0].replace(
+    '{z}/{x}/{y}',
+    [z, x, y].map(Math.floor).join('/'),
+  );
+  return { fetching: fetch(url).then((reply) => reply.bytes()), across: x % 1, down: y % 1 };
+}
+
+const layersAt = async (...at) =>
+  new VectorTile(new PbfReader(await tileOf(...at).fetching)).layers;
+
+test('both styles are valid, and credit OpenStreetMap', async () => {
+  for (const path of Object.values(map.styles)) {
+    const served = await (await fetch(server.url + path)).json();
+    assert.deepEqual(validateStyleMin(served), []);
+    assert.match(served.sources.streets.attribution, /OpenStreetMap contributors/);
+  }
+});
+
+test('a tile of the city has named streets and the river', async () => {
+  const { street, water } = await layersAt('streets', 13, 57.7, 11.95);
+  const names = Array.from({ length: street.length }, (_, n) => street.feature(n).properties.name);
+  assert.ok(names.includes('Andra Långgatan'));
+  assert.ok(water.length > 0);
+});
+
+test('the rest of the world has land and borders, and the ocean has none', async () => {
+  assert.deepEqual(Object.keys(await layersAt('world', 6, 32.5, -115)), ['land', 'borders']);
+  // At the latitudes of Fiji and Chukotka, whose coasts cross the antimeridian.
+  assert.equal((await layersAt('world', 8, -16.5, -20)).land, undefined);
+  assert.equal((await layersAt('world', 8, 68, -2)).land, undefined);
+});
+
+test('the terrain rises from the river to the hill of Ramberget', async () => {
+  async function heightAt(lat, lng) {
+    const { fetching, across, down } = tileOf('terrain', 12, lat, lng);
+    const pixel = {
+      left: Math.floor(across * 256),
+      top: Math.floor(down * 256),
+      width: 1,
+      height: 1,
+    };
+    const [red, green] = await sharp(await fetching)
+      .extract(pixel)
+      .raw()
+      .toBuffer();
+    return red * 256 + green - 32_768;
+  }
+  assert.ok((await heightAt(57.7015, 11.935)) < 5);
+  const summit = await heightAt(57.7147, 11.9335);
+  assert.ok(summit > 50 && summit < 95, `${summit} m`);
+});
+
+test('glyphs are served, and addresses outside the map are missing', async () => {
+  const glyphs = (range) => style.glyphs.replace('{fontstack}', 'Barlow').replace('{range}', range);
+  assert.match(await (await fetch(glyphs('0-255'))).text(), /Barlow/);
+  for (const url of [glyphs('7-9'), `${server.url}/map/tiles/world/1/2/0.pbf`]) {
+    assert.equal((await fetch(url)).status, 404);
+  }
+});
+
+test('a named style replaces both themes, unless a light one is named too', () => {
+  assert.deepEqual(mapConfig(BUNDLED_REGION, 'a').styles, { dark: 'a', light: 'a' });
+  assert.deepEqual(mapConfig(BUNDLED_REGION, 'a', 'b').styles, { dark: 'a', light: 'b' });
+});
