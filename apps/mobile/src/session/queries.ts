@@ -1,10 +1,9 @@
 import type { Input, InputArgs, Output } from '@car-meet-map/client/api';
 import { getConfig, type ServerConfig } from '@car-meet-map/contract/config';
 import type { Endpoint } from '@car-meet-map/contract/endpoint';
-import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@car-meet-map/contract/paging';
+import { MAX_PAGE_SIZE, type Page } from '@car-meet-map/contract/paging';
 import { getMe, type Me } from '@car-meet-map/contract/users';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import type { Schema } from 'yup';
 import { useAccount } from './account';
 
 type Freshness = Pick<UseQueryOptions<never>, 'staleTime' | 'gcTime'> & {
@@ -27,7 +26,6 @@ export function useRead<E extends Endpoint>(
   });
 }
 
-type AnyList = Endpoint & { path: '/'; query: Schema<PageQuery>; reply: Schema<Page<unknown>> };
 type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
 
 /** Every page of a list that is sorted or grouped on the phone. */
@@ -39,15 +37,16 @@ export function useReadAll<E extends Endpoint>(
   return useQuery({
     queryKey: [...keyOf(endpoint), 'all'],
     async queryFn({ signal }) {
-      const items: unknown[] = [];
+      const items: ItemOf<E>[] = [];
       let cursor: string | undefined;
       do {
-        const query = { cursor, limit: MAX_PAGE_SIZE };
-        const page = await api.call(endpoint as Endpoint as AnyList, { query, signal });
+        const input: object = { query: { cursor, limit: MAX_PAGE_SIZE }, signal };
+        const reply: unknown = await api.call(endpoint, ...([input] as InputArgs<E>));
+        const page = reply as Page<ItemOf<E>>;
         items.push(...page.items);
         cursor = page.next ?? undefined;
       } while (cursor);
-      return items as ItemOf<E>[];
+      return items;
     },
     ...(freshness as object),
   });

@@ -92,11 +92,13 @@ export function FriendsScreen(): ReactNode {
               extraData={now}
               recycleItems={false}
               keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-              renderItem={({ item }) => renderItem(item, now)}
+              renderItem={({ item }) => (
+                <Column style={{ paddingHorizontal: GUTTER }}>{renderItem(item, now)}</Column>
+              )}
               estimatedItemSize={64}
               keyboardShouldPersistTaps="handled"
               style={{ flex: 1 }}
-              contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+              contentContainerStyle={{ paddingBottom: GUTTER }}
             />
           )
         }

@@ -22,6 +22,7 @@ import { DriverSheet } from './DriverSheet';
 import { useLiveMap, useMapChoice } from './live-map-context';
 import { MapNotices } from './MapNotices';
 import { PinArt } from './pin-art';
+import { TopShade } from './TopShade';
 import { TypeChips } from './TypeChips';
 
 const BAR_HEIGHT = 56;
@@ -86,6 +87,7 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
         onMarkerPress={openMarker}
         onMapPress={pressMap}
       />
+      {!wide && <TopShade height={insets.top + 170} />}
       <View style={[styles.overlay, { top: insets.top + 12 }]}>
         {!wide && (
           <Row style={styles.header}>

@@ -22,17 +22,17 @@ const PALETTES: Record<'dark' | 'light', Palette> = {
     path: '#1B222C',
   },
   light: {
-    land: '#EDEFF2',
+    land: '#E6E9EE',
     water: '#B9D3EA',
     border: '#9AA6B6',
     label: '#525E6E',
     shade: '#B4BCC7',
-    sun: '#FFFFFF',
+    sun: '#F7F8FA',
     highway: '#9DAABD',
-    major: '#BAC3D1',
+    major: '#B3BDCC',
     street: '#FFFFFF',
     service: '#FAFBFC',
-    path: '#DDE1E7',
+    path: '#D8DDE4',
   },
 };
 

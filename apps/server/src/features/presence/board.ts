@@ -13,9 +13,8 @@ const columnOf = (lng: number): number => Math.floor((lng + 180) * CELLS_PER_DEG
 
 export interface Cell {
   readonly key: number;
-  readonly pins: Pin[];
-  /** The revision of the latest change to a pin in it. */
-  revision: number;
+  /** The head of a list in order of change, so that a viewer reads only as far as it is behind. */
+  newest: Pin | undefined;
 }
 
 /** The pins that are up, indexed by grid cell. */
@@ -62,16 +61,18 @@ export class Board {
   /** Makes every viewer look at this pin again. */
   touch(pin: Pin): number {
     pin.revision = ++this.revision;
-    if (pin.cell) pin.cell.revision = this.revision;
+    if (pin.cell) {
+      unlink(pin, pin.cell);
+      linkAsNewest(pin, pin.cell);
+    }
     return this.revision;
   }
 
   /** Visits the pins in a box that changed after a revision. */
   visit(box: BBox, since: number, visitor: (pin: Pin) => void): void {
     for (const cell of this.#cellsNear(box)) {
-      if (cell.revision <= since) continue;
-      for (const pin of cell.pins) {
-        if (pin.revision > since && boxContains(box, pin)) visitor(pin);
+      for (let pin = cell.newest; pin && pin.revision > since; pin = pin.older) {
+        if (boxContains(box, pin)) visitor(pin);
       }
     }
   }
@@ -93,17 +94,30 @@ export class Board {
   }
 
   #enterCell(pin: Pin, key: number): void {
-    const cell = this.#cells.get(key) ?? { key, pins: [], revision: 0 };
+    const cell = this.#cells.get(key) ?? { key, newest: undefined };
     this.#cells.set(key, cell);
-    cell.pins.push(pin);
+    linkAsNewest(pin, cell);
     pin.cell = cell;
   }
 
   #leaveCell(pin: Pin): void {
     const { cell } = pin;
     if (!cell) return;
-    cell.pins.splice(cell.pins.indexOf(pin), 1);
-    if (cell.pins.length === 0) this.#cells.delete(cell.key);
+    unlink(pin, cell);
+    if (!cell.newest) this.#cells.delete(cell.key);
     pin.cell = undefined;
   }
+}
+
+function linkAsNewest(pin: Pin, cell: Cell): void {
+  pin.older = cell.newest;
+  if (cell.newest) cell.newest.newer = pin;
+  cell.newest = pin;
+}
+
+function unlink(pin: Pin, cell: Cell): void {
+  if (pin.older) pin.older.newer = pin.newer;
+  if (pin.newer) pin.newer.older = pin.older;
+  else cell.newest = pin.older;
+  pin.older = pin.newer = undefined;
 }

@@ -41,7 +41,7 @@ export class PinFeed {
       else if (pin.movedIn > sentUpTo) writer.move(slot, pin, pin.stepFrom <= sentUpTo, now);
     });
     scope.visitChanged(since, (pin) => {
-      if (!pin.cell || !scope.includes(pin) || this.#slots.has(pin)) return;
+      if (!pin.cell || this.#slots.has(pin) || !scope.includes(pin)) return;
       const slot = this.#freeSlots.pop() ?? this.#slots.size;
       this.#slots.set(pin, slot);
       writer.show(slot, pin, now);

@@ -15,6 +15,8 @@ export class Pin {
   revision = 0;
   /** Undefined while the pin is down. */
   cell: Cell | undefined = undefined;
+  older: Pin | undefined = undefined;
+  newer: Pin | undefined = undefined;
   audience = Audience.NOBODY;
 
   lat = 0;

@@ -6,13 +6,16 @@ export interface Watcher {
   update(now: number): void;
 }
 
-export const TICK_MS = 300;
+export const TICK_MS = 350;
 
 /** Sends give way this often, so that a large tick never holds up requests or positions. */
 const SLICE_MS = 4;
 
-/** Under load a tick lengthens until sending takes no more than this share of the time. */
-const MAX_SENDING_SHARE = 0.6;
+/** Most of the cost is per write, so under load a longer tick carries more moves for the same work. */
+const EASY_SENDING_SHARE = 0.15;
+
+/** A revoked pin must be gone within a second. Only an overloaded server goes beyond this. */
+const LONGEST_TICK_MS = 900;
 
 /** Updates every watcher once per tick. */
 export class Ticker {
@@ -42,7 +45,8 @@ export class Ticker {
     while (!signal.aborted) {
       const start = performance.now();
       const sendingMs = await this.#tick();
-      const due = start + Math.max(TICK_MS, sendingMs / MAX_SENDING_SHARE);
+      const due =
+        start + Math.max(TICK_MS, Math.min(sendingMs / EASY_SENDING_SHARE, LONGEST_TICK_MS));
       await sleep(Math.max(0, due - performance.now()), undefined, { signal }).catch(() => {});
     }
   }
