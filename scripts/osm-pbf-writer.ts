@@ -20,7 +20,7 @@ function message(write: (fields: PbfWriter) => void): Uint8Array {
 function block(type: 'OSMHeader' | 'OSMData', data: Uint8Array): Buffer {
   const blob = message((fields) => {
     fields.writeVarintField(2, data.length);
-    fields.writeBytesField(3, deflateSync(data, { level: 9 }));
+    fields.writeBytesField(3, deflateSync(data));
   });
   const header = message((fields) => {
     fields.writeStringField(1, type);
@@ -80,22 +80,30 @@ function wayBlock(ways: OsmWay[]): Buffer {
   return dataBlock(strings.keys(), group);
 }
 
-function inBlocks<Item>(items: Item[], write: (some: Item[], offset: number) => Buffer): Buffer[] {
-  return Array.from({ length: Math.ceil(items.length / ELEMENTS_PER_BLOCK) }, (_, index) => {
-    const offset = index * ELEMENTS_PER_BLOCK;
-    return write(items.slice(offset, offset + ELEMENTS_PER_BLOCK), offset);
-  });
+function* batchesOf<Item>(items: Iterable<Item>): Generator<Item[]> {
+  let batch: Item[] = [];
+  for (const item of items) {
+    if (batch.push(item) < ELEMENTS_PER_BLOCK) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
 }
 
-/** Nodes are `[lng, lat]`, with ids counting from 1. Ways must be sorted by id. */
-export function writeOsmPbf(nodes: number[][], ways: OsmWay[]): Buffer {
+/** The file, block by block. Nodes are `[lng, lat]`, with ids counting from 1. Ways go in order of id. */
+export function* osmPbfBlocks(
+  nodes: Iterable<number[]>,
+  ways: Iterable<OsmWay>,
+): Generator<Buffer> {
   const header = message((fields) => {
     for (const feature of ['OsmSchema-V0.6', 'DenseNodes']) fields.writeStringField(4, feature);
     fields.writeStringField(5, 'Sort.Type_then_ID');
   });
-  return Buffer.concat([
-    block('OSMHeader', header),
-    ...inBlocks(nodes, (some, offset) => nodeBlock(some, offset + 1)),
-    ...inBlocks(ways, wayBlock),
-  ]);
+  yield block('OSMHeader', header);
+  yield* batchesOf(nodes).map((batch, index) => nodeBlock(batch, 1 + index * ELEMENTS_PER_BLOCK));
+  yield* batchesOf(ways).map(wayBlock);
+}
+
+export function writeOsmPbf(nodes: number[][], ways: OsmWay[]): Buffer {
+  return Buffer.concat([...osmPbfBlocks(nodes, ways)]);
 }

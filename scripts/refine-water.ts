@@ -1,6 +1,7 @@
 /**
- * The source's shores are blocky, and flood some quays. Drawn as a picture, with the streets
- * painted back in as land, blurred and traced again, they become smooth and keep off the roads.
+ * The source's shores are blocky, break the river and flood some quays. Drawn as a picture, with
+ * the lowest ground added and the streets painted back in as land, then blurred and traced again,
+ * they become smooth and keep off the roads.
  */
 import type { BBox } from '@car-meet-map/contract/geometry';
 import { contours } from 'd3-contour';
@@ -10,11 +11,13 @@ import sharp from 'sharp';
 /** About 15 m each way at this latitude. */
 const PIXELS_PER_DEGREE = { lng: 4000, lat: 7400 };
 const BLUR_PIXELS = 3;
-const ROAD_PIXELS = 6;
+const ROAD_PIXELS = 9;
+const SEA_LEVEL_M = 2.5;
 
 export async function refineWater(
   polygons: Position[][][],
   dryRoads: Position[][],
+  heightAt: (lat: number, lng: number) => number,
   [west, south, east, north]: BBox,
 ): Promise<MultiPolygon> {
   const width = Math.round((east - west) * PIXELS_PER_DEGREE.lng);
@@ -42,9 +45,22 @@ export async function refineWater(
       .flatMap((points) => (points.length > 1 ? `M${points.join(' ')}` : []))
       .join('');
 
+  const lowGround = contours()
+    .size([width, height])
+    .contour(
+      Array.from({ length: width * height }, (_, n) => {
+        const [lng = 0, lat = 0] = toDegrees([n % width, Math.floor(n / width)]);
+        return -heightAt(lat, Math.min(lng, east - 1e-6));
+      }),
+      -SEA_LEVEL_M,
+    )
+    .coordinates.flat()
+    .map((ring) => ring.map(toDegrees));
+
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%"/>
     <path d="${pathOf(polygons.flat())}" fill="white" fill-rule="evenodd"/>
+    <path d="${pathOf(lowGround)}" fill="white" fill-rule="evenodd"/>
     <path d="${pathOf(dryRoads)}" fill="none" stroke="black" stroke-width="${ROAD_PIXELS}"/>
   </svg>`;
   const wetness = await sharp(Buffer.from(svg), { unlimited: true })
@@ -58,7 +74,7 @@ export async function refineWater(
     .contour([...wetness], 128);
   const thin = (ring: Position[]): Position[] =>
     ring.filter((_, n) => n % 3 === 0 || n === ring.length - 1);
-  const isLarge = (ring: Position[] = []): boolean => ring.length > 60;
+  const isLarge = (ring: Position[] = []): boolean => ring.length > 150;
   return {
     type: 'MultiPolygon',
     coordinates: coordinates

@@ -58,6 +58,11 @@ try {
   await shoot();
   await button('Close').click();
 
+  await tab('Routes');
+  await button(/^Two Shores Loop/).click();
+  await shoot();
+  await button('Back').click();
+
   await tab('Friends');
   for (const name of ['r34_sim', 'v8_sim', 'watt_sim', 'duc_sim', 'brick_sim', 'f150_sim']) {
     await field("Friend's username").fill(name);

@@ -20,6 +20,7 @@ const SUITES = {
   quick: () => nodeTests('packages/*/test/*.test.ts', serverTests('{access,presence,sign-in}')),
   packages: () => nodeTests('packages/*/test/*.test.ts'),
   server: () => nodeTests(serverTests('*')),
+  extracts: () => nodeTests(serverTests('extracts/*')),
   phone: () => inApp('jest'),
   browser() {
     const CHROMIUM = ensureBrowser();

@@ -40,7 +40,9 @@ export type Input<E extends Endpoint> = Part<'params', ParamsOf<E>> &
 export type InputArgs<E extends Endpoint> =
   object extends Input<E> ? [input?: Input<E>] : [input: Input<E>];
 
-export type Output<E extends Endpoint> = E extends { download: string } ? Uint8Array : ReplyOf<E>;
+export type Output<E extends Endpoint> = E extends { download: string }
+  ? Uint8Array<ArrayBuffer>
+  : ReplyOf<E>;
 
 interface AnyInput {
   params?: Record<string, string>;

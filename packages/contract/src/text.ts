@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { string, type StringSchema } from 'yup';
 
 /** A family emoji takes 11 UTF-16 units; this stops one character from carrying megabytes. */
@@ -18,6 +18,12 @@ export function cleanLine(typed: string): string {
 /** Characters as a person counts them. Counters, forms and the API all use this. */
 export function visibleLength(text: string): number {
   return countGraphemes(text);
+}
+
+export function truncate(text: string, max: number): string {
+  return Array.from(splitGraphemes(text.slice(0, max * MAX_UNITS_PER_CHARACTER)))
+    .slice(0, max)
+    .join('');
 }
 
 /** A schema for text that a person typed, tidied before it is checked. */

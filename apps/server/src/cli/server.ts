@@ -59,7 +59,7 @@ export async function startServer(
   await refuseMixingDemoData(database.db, options.demo ?? false);
 
   const context = createContext(settings, options, database, publicUrlOf(settings, port));
-  const features = createFeatures(context, settings, options.demo ?? false);
+  const features = await createFeatures(context, settings, options.demo ?? false);
   for (const feature of features) started.defer(() => feature.stop?.());
 
   const sweep = sweepJob(features);

@@ -32,6 +32,7 @@ const schema = object({
   MAIL_FROM: string().matches(/\S@\S/, 'MAIL_FROM must hold an email address'),
   MAP_STYLE_URL: url('http', 'https'),
   MAP_STYLE_URL_LIGHT: url('http', 'https'),
+  TERRAIN_URL: url('http', 'https').default('https://elevation-tiles-prod.s3.amazonaws.com/skadi'),
   TRUSTED_PROXIES: string().test(
     'addresses',
     'TRUSTED_PROXIES must be addresses or ranges, like 127.0.0.1,10.0.0.0/8',

@@ -3,8 +3,10 @@ import type { AccountTables } from './tables/accounts.ts';
 import type { PresenceTables } from './tables/presence.ts';
 import type { RelationshipTables } from './tables/relationships.ts';
 import type { RequestTables } from './tables/requests.ts';
+import type { RouteTables } from './tables/routes.ts';
 
-export interface Schema extends AccountTables, PresenceTables, RelationshipTables, RequestTables {}
+export interface Schema
+  extends AccountTables, PresenceTables, RelationshipTables, RequestTables, RouteTables {}
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Schema>;

@@ -5,18 +5,24 @@ import { pathOf } from '@car-meet-map/contract/endpoint';
 import { notFound } from '@car-meet-map/contract/errors';
 import { getGlyphs, getMapStyle, getTerrainTile, getVectorTile } from '@car-meet-map/contract/map';
 import { LRUCache } from 'lru-cache';
+import { flatTerrainTile } from '../../geo/import/terrain-tiles.ts';
 import { glyphRange, GLYPHS_PER_RANGE } from '../../geo/glyphs.ts';
 import type { Region } from '../../geo/region.ts';
-import { terrainTiles } from '../../geo/terrain-tiles.ts';
-import { streetTiles, worldTiles } from '../../geo/vector-tiles.ts';
+import type { Regions } from '../../geo/regions.ts';
+import { worldTiles } from '../../geo/world.ts';
+import { digest } from '../../services/secrets.ts';
 import { handle, type Download, type Feature } from '../feature.ts';
 import { mapStyle } from './style.ts';
 
 const HOME_ZOOM = 12.6;
-const CACHE_BYTES = 64 * 1024 * 1024;
+const CACHE_BYTES = 32 * 1024 * 1024;
 const LAST_GLYPH = 0xffff;
 
-export function mapConfig(region: Region, style?: string, lightStyle = style): ServerConfig['map'] {
+export function mapConfig(
+  region: Pick<Region, 'name' | 'centre'>,
+  style?: string,
+  lightStyle = style,
+): ServerConfig['map'] {
   return {
     styles: {
       dark: style ?? pathOf(getMapStyle, { theme: 'dark' }),
@@ -32,12 +38,17 @@ function lazy<Value>(load: () => Promise<Value>): () => Promise<Value> {
   return () => (loading ??= load());
 }
 
-export function mapFeature(region: Region): Feature {
-  const sources = {
-    world: lazy(() => worldTiles(region)),
-    streets: lazy(() => streetTiles(region)),
-  };
-  const terrain = lazy(() => terrainTiles(region));
+/** Private, because the tiles that someone asks for say roughly where they are. */
+const KEEP_FOR_A_DAY = { 'cache-control': 'private, max-age=86400' };
+
+const gzipped = (body: Uint8Array): Download => ({
+  body,
+  headers: { ...KEEP_FOR_A_DAY, 'content-encoding': 'gzip' },
+});
+
+export function mapFeature(regions: Regions): Feature {
+  const world = lazy(() => worldTiles(regions.home));
+  const flatTerrain = lazy(flatTerrainTile);
   const cache = new LRUCache<string, Buffer>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (bytes) => bytes.length + 200,
@@ -46,25 +57,30 @@ export function mapFeature(region: Region): Feature {
   async function cached(key: string, make: () => Promise<Uint8Array>): Promise<Download> {
     const body = cache.get(key) ?? (await promisify(gzip)(await make()));
     cache.set(key, body);
-    // Private, because the tiles that someone asks for say roughly where they are.
-    const headers = { 'cache-control': 'private, max-age=604800', 'content-encoding': 'gzip' };
-    return { body, headers };
+    return gzipped(body);
   }
 
   return {
     endpoints: [
-      handle(getMapStyle, ({ params, origin }) => ({
-        body: JSON.stringify(mapStyle(params.theme, origin, region)),
-        headers: { 'cache-control': 'private, max-age=3600' },
-      })),
+      handle(getMapStyle, ({ params, origin }) => {
+        // In the tiles' URLs, so that a new region is not hidden behind cached empty tiles.
+        const version = digest(...regions.list().map(({ id }) => id)).slice(0, 8);
+        return {
+          body: JSON.stringify(mapStyle(params.theme, origin, version)),
+          headers: { 'cache-control': 'private, max-age=60' },
+        };
+      }),
 
       handle(getVectorTile, ({ params }) =>
-        cached(pathOf(getVectorTile, params), async () => (await sources[params.source]())(params)),
+        params.source === 'streets'
+          ? gzipped(regions.streetTile(params))
+          : cached(pathOf(getVectorTile, params), async () => (await world())(params)),
       ),
 
-      handle(getTerrainTile, ({ params }) =>
-        cached(pathOf(getTerrainTile, params), async () => (await terrain())(params)),
-      ),
+      handle(getTerrainTile, async ({ params }) => ({
+        body: regions.terrainTile(params) ?? (await flatTerrain()),
+        headers: KEEP_FOR_A_DAY,
+      })),
 
       handle(getGlyphs, ({ params }) => {
         const start = parseInt(params.range);

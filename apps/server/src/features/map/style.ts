@@ -1,15 +1,24 @@
 import { getGlyphs, getTerrainTile, getVectorTile } from '@car-meet-map/contract/map';
-import type { Region } from '../../geo/region.ts';
 import type { RoadClass } from '../../geo/roads.ts';
-import { MAX_TERRAIN_ZOOM, TERRAIN_TILE_PIXELS } from '../../geo/terrain-tiles.ts';
-import { MAX_STREET_ZOOM, MAX_WORLD_ZOOM, ROAD_MIN_ZOOM } from '../../geo/vector-tiles.ts';
+import {
+  MAX_STREET_ZOOM,
+  MAX_TERRAIN_ZOOM,
+  MAX_WORLD_ZOOM,
+  MIN_REGION_ZOOM,
+  TERRAIN_TILE_PIXELS,
+} from '../../geo/tiles.ts';
 
-type Palette = Record<RoadClass | 'land' | 'water' | 'border' | 'label' | 'shade' | 'sun', string>;
+type Palette = Record<
+  RoadClass | 'land' | 'park' | 'building' | 'water' | 'border' | 'label' | 'shade' | 'sun',
+  string
+>;
 
 /** Quiet on purpose: the pins are the only colour on the map. */
 const PALETTES: Record<'dark' | 'light', Palette> = {
   dark: {
     land: '#11161E',
+    park: '#111B1C',
+    building: '#171D27',
     water: '#0B1D31',
     border: '#3A4759',
     label: '#8C99AB',
@@ -23,6 +32,8 @@ const PALETTES: Record<'dark' | 'light', Palette> = {
   },
   light: {
     land: '#E6E9EE',
+    park: '#D8E6DA',
+    building: '#DADEE5',
     water: '#B9D3EA',
     border: '#9AA6B6',
     label: '#525E6E',
@@ -50,12 +61,11 @@ const LABEL_MIN_ZOOM: Partial<Record<RoadClass, number>> = { street: 14.5, major
 const from = (source: string, layer: string): object => ({ source, 'source-layer': layer });
 
 /** Uses only what MapLibre and Mapbox have in common. Mapbox needs every URL in full. */
-export function mapStyle(theme: 'dark' | 'light', origin: string, { bounds }: Region): object {
+export function mapStyle(theme: 'dark' | 'light', origin: string, version: string): object {
   const colors = PALETTES[theme];
   const tiles = (source: string): string[] => [
-    origin + getVectorTile.path.replace('{source}', source),
+    `${origin}${getVectorTile.path.replace('{source}', source)}?v=${version}`,
   ];
-  const regional = { bounds, minzoom: ROAD_MIN_ZOOM.highway };
   return {
     version: 8,
     name: `Car Meet Map ${theme}`,
@@ -63,17 +73,17 @@ export function mapStyle(theme: 'dark' | 'light', origin: string, { bounds }: Re
     sources: {
       world: { type: 'vector', tiles: tiles('world'), maxzoom: MAX_WORLD_ZOOM },
       streets: {
-        ...regional,
+        minzoom: MIN_REGION_ZOOM,
         type: 'vector',
         tiles: tiles('streets'),
         maxzoom: MAX_STREET_ZOOM,
         attribution: '© OpenStreetMap contributors',
       },
       terrain: {
-        ...regional,
+        minzoom: MIN_REGION_ZOOM,
         type: 'raster-dem',
         encoding: 'terrarium',
-        tiles: [origin + getTerrainTile.path],
+        tiles: [`${origin}${getTerrainTile.path}?v=${version}`],
         tileSize: TERRAIN_TILE_PIXELS,
         maxzoom: MAX_TERRAIN_ZOOM,
       },
@@ -93,6 +103,7 @@ function groundLayers(colors: Palette): object[] {
     { id: 'ocean', type: 'background', paint: { 'background-color': colors.water } },
     fill('world', 'land', colors.land),
     fill('streets', 'ground', colors.land),
+    fill('streets', 'park', colors.park),
     {
       id: 'hills',
       type: 'hillshade',
@@ -105,6 +116,7 @@ function groundLayers(colors: Palette): object[] {
       },
     },
     fill('streets', 'water', colors.water),
+    fill('streets', 'building', colors.building),
     {
       id: 'borders',
       type: 'line',
@@ -144,6 +156,14 @@ function labelLayers(colors: Palette): object[] {
       layout: { ...text, 'symbol-placement': 'line', 'text-size': 12, 'text-padding': 12 },
       paint,
     })),
+    {
+      id: 'towns',
+      type: 'symbol',
+      ...from('streets', 'town'),
+      maxzoom: 14,
+      layout: { ...text, 'text-size': 13, 'text-padding': 16 },
+      paint,
+    },
     {
       id: 'places',
       type: 'symbol',

@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { handle, type Feature } from '../feature.ts';
 
-export function systemFeature({ db, clock }: Context, config: ServerConfig): Feature {
+export function systemFeature({ db, clock }: Context, config: () => ServerConfig): Feature {
   return {
     endpoints: [
-      handle(getConfig, () => config),
+      handle(getConfig, config),
 
       handle(getHealth, async () => {
         await sql`select 1`.execute(db).catch((cause: unknown) => {

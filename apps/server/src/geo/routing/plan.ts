@@ -1,0 +1,75 @@
+import { toPosition } from '@car-meet-map/contract/paths';
+import { ELEVATION_SAMPLES, type Plan } from '@car-meet-map/contract/routes';
+import { bridgeGaps, valueAt } from '../gaps.ts';
+import { HEIGHT_EVERY_M, type Leg } from './engine.ts';
+
+/** With less of the way known than this, a chart would be mostly invented. */
+const MIN_KNOWN_SHARE = 0.7;
+
+/** Smaller rises and dips are noise in the elevation data. */
+const CLIMB_NOISE_M = 5;
+
+export function joinLegs(legs: Leg[]): Plan {
+  const metres = legs.reduce((sum, leg) => sum + leg.metres, 0);
+  const heights = heightsAlong(legs, metres);
+  const sample = (_: unknown, index: number): number =>
+    Math.round(
+      10 * valueAt(heights ?? [], (index * ((heights?.length ?? 1) - 1)) / (ELEVATION_SAMPLES - 1)),
+    ) / 10;
+  return {
+    path: {
+      type: 'LineString',
+      // A leg starts where the last one ended.
+      coordinates: legs.flatMap(({ points }, index) => points.slice(index && 1).map(toPosition)),
+    },
+    distance_m: Math.round(metres),
+    duration_s: Math.round(legs.reduce((sum, leg) => sum + leg.seconds, 0)),
+    elevation_m: heights && Array.from({ length: ELEVATION_SAMPLES }, sample),
+    climb_m: heights && climbOf(heights),
+    turns: turnsAlong(legs),
+  };
+}
+
+/** Evenly spaced over the whole drive, which the legs' own heights are not. */
+function heightsAlong(legs: Leg[], metres: number): number[] | null {
+  const count = Math.max(ELEVATION_SAMPLES, Math.ceil(metres / HEIGHT_EVERY_M));
+  const heights: number[] = [];
+  let start = 0;
+  for (const leg of legs) {
+    const last = leg.heights.length - 1;
+    const isLastLeg = leg === legs.at(-1) && start + leg.metres >= metres;
+    while (heights.length < count) {
+      const along = (heights.length * metres) / (count - 1) - start;
+      if (along > leg.metres && !isLastLeg) break;
+      heights.push(
+        valueAt(leg.heights, along >= leg.metres ? last : Math.min(last, along / HEIGHT_EVERY_M)),
+      );
+    }
+    start += leg.metres;
+  }
+  if (heights.filter(Number.isFinite).length < MIN_KNOWN_SHARE * count) return null;
+  bridgeGaps(heights);
+  return heights;
+}
+
+function climbOf(heights: number[]): number {
+  let [climb, level] = [0, heights[0] ?? 0];
+  for (const height of heights) {
+    if (Math.abs(height - level) < CLIMB_NOISE_M) continue;
+    climb += Math.max(0, height - level);
+    level = height;
+  }
+  return Math.round(climb);
+}
+
+function turnsAlong(legs: Leg[]): Plan['turns'] {
+  let covered = 0;
+  return legs.flatMap(({ turns }, leg) =>
+    turns.map(({ instruction, metres }, index) => {
+      const reachesStop = index === turns.length - 1 && leg < legs.length - 1;
+      const at_m = Math.round(covered);
+      covered += metres;
+      return { at_m, instruction: reachesStop ? `You have reached stop ${leg + 2}.` : instruction };
+    }),
+  );
+}
