@@ -24,22 +24,28 @@ export function WriteFailure({ failure }: { failure?: Failure }): ReactNode {
 }
 
 interface LoadedProps<Data> {
-  query: UseQueryResult<Data>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch(): unknown };
+  /** Wraps the loading and error states, where the children bring a screen of their own. */
+  frame?(state: ReactNode): ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** What was loaded stays up when a refresh fails, unless the server says that it is gone. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({
+  query,
+  frame = (state) => state,
+  children,
+}: LoadedProps<Data>): ReactNode {
   const { data, error, isFetching, refetch } = query;
   if (error instanceof ApiError && error.status === 404) {
-    return <StateMessage icon={AlertIcon} title="Not here" body={error.message} />;
+    return frame(<StateMessage icon={AlertIcon} title="Not here" body={error.message} />);
   }
   if (data !== undefined) return children(data);
-  if (!error) return <Loading />;
-  return (
+  if (!error) return frame(<Loading />);
+  return frame(
     <StateMessage icon={OfflineIcon} title="Couldn't load this" body={describeError(error)}>
       <Button label="Retry" busy={isFetching} onPress={() => void refetch()} />
-    </StateMessage>
+    </StateMessage>,
   );
 }
 
@@ -47,5 +53,5 @@ export function ConnectionBanner(): ReactNode {
   const [online, status] = [useIsOnline(), useSocketStatus()];
   if (online && status !== 'reconnecting') return null;
   const title = online ? 'Reconnecting' : 'Offline';
-  return <Banner icon={OfflineIcon} title={title} body="Drivers will be back when you are." />;
+  return <Banner icon={OfflineIcon} title={title} body="What you see may be out of date." />;
 }

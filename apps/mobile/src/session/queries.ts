@@ -1,12 +1,21 @@
-import type { Input, InputArgs, Output } from '@car-meet-map/client/api';
+import type { Api, Input, InputArgs, Output } from '@car-meet-map/client/api';
 import { getConfig, type ServerConfig } from '@car-meet-map/contract/config';
-import type { Endpoint } from '@car-meet-map/contract/endpoint';
+import type { Endpoint, QueryOf } from '@car-meet-map/contract/endpoint';
 import { MAX_PAGE_SIZE, type Page } from '@car-meet-map/contract/paging';
 import { getMe, type Me } from '@car-meet-map/contract/users';
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type keepPreviousData,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useAccount } from './account';
 
 type Freshness = Pick<UseQueryOptions<never>, 'staleTime' | 'gcTime'> & {
+  enabled?: boolean;
+  placeholderData?: typeof keepPreviousData;
   refetchInterval?: number;
 };
 
@@ -28,6 +37,33 @@ export function useRead<E extends Endpoint>(
 
 type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
 
+async function readPage<E extends Endpoint>(
+  api: Api,
+  endpoint: E,
+  query: object,
+  signal: AbortSignal,
+): Promise<Page<ItemOf<E>>> {
+  const input: object = { query, signal };
+  const page: unknown = await api.call(endpoint, ...([input] as InputArgs<E>));
+  return page as Page<ItemOf<E>>;
+}
+
+/** A list that loads its next page as it is scrolled. */
+export function useReadPages<E extends Endpoint>(
+  endpoint: E,
+  query: QueryOf<E>,
+): UseInfiniteQueryResult<ItemOf<E>[]> {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: [...keyOf(endpoint), 'pages', query],
+    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readPage(api, endpoint, { ...(query as object), cursor }, signal),
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+}
+
 /** Every page of a list that is sorted or grouped on the phone. */
 export function useReadAll<E extends Endpoint>(
   endpoint: E,
@@ -40,9 +76,7 @@ export function useReadAll<E extends Endpoint>(
       const items: ItemOf<E>[] = [];
       let cursor: string | undefined;
       do {
-        const input: object = { query: { cursor, limit: MAX_PAGE_SIZE }, signal };
-        const reply: unknown = await api.call(endpoint, ...([input] as InputArgs<E>));
-        const page = reply as Page<ItemOf<E>>;
+        const page = await readPage(api, endpoint, { cursor, limit: MAX_PAGE_SIZE }, signal);
         items.push(...page.items);
         cursor = page.next ?? undefined;
       } while (cursor);

@@ -14,24 +14,23 @@ interface Props {
   action?: ReactNode;
   /** The main action, kept near the thumb and above the keyboard. */
   footer?: ReactNode;
-  /** For a child that scrolls itself, above a tab bar. */
+  /** For a child that scrolls itself. */
   list?: boolean;
+  /** Takes the title's place and reaches the top edge. The buttons float over it. */
+  hero?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, action, footer, list, children }: Props): ReactNode {
+export function Screen({ title, onBack, action, footer, list, hero, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Column
-        gap={0}
-        grow
-        style={[styles.column, { paddingTop: top, paddingBottom: list ? 0 : bottom }]}
-      >
-        <Row style={styles.header}>
+      <Column gap={0} grow style={[styles.column, { paddingBottom: list && !footer ? 0 : bottom }]}>
+        {hero}
+        <Row style={[styles.header, { marginTop: top }, !!hero && styles.floating]}>
           {onBack && <IconButton label="Back" icon={BackIcon} onPress={onBack} />}
-          <Column grow>
+          <Column grow style={styles.seeThrough}>
             {title && (
               <Text variant={onBack ? 'heading' : 'title'} numberOfLines={1}>
                 {title}
@@ -61,6 +60,8 @@ const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.background },
   column: { width: '100%', maxWidth: 520, alignSelf: 'center' },
   header: { padding: GUTTER, paddingBottom: 10, minHeight: 70 },
+  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  seeThrough: { pointerEvents: 'none' },
   content: { flexGrow: 1, gap: 20, padding: GUTTER, paddingTop: 6 },
   footer: { padding: GUTTER, paddingTop: 8 },
 }));

@@ -12,7 +12,18 @@ export function formatDistance(metres: number, units: Units): string {
       : [metres / METRES_PER_FOOT, metres / METRES_PER_MILE];
   const [shortUnit, longUnit] = units === 'metric' ? ['m', 'km'] : ['ft', 'mi'];
   if (short < 995) return `${Math.round(short / 10) * 10} ${shortUnit}`;
-  return `${long.toFixed(long < 9.95 ? 1 : 0)} ${longUnit}`;
+  return `${long.toFixed(long < 99.95 ? 1 : 0)} ${longUnit}`;
+}
+
+export function formatHeight(metres: number, units: Units): string {
+  return units === 'metric'
+    ? `${Math.round(metres)} m`
+    : `${Math.round(metres / METRES_PER_FOOT)} ft`;
+}
+
+export function formatDuration(seconds: number): string {
+  const minutes = Math.round(seconds / 60);
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
 export function formatAge(time: string, now: number): string {

@@ -20,6 +20,9 @@ export interface Theme {
   types: Record<VehicleType, string>;
 }
 
+/** The same in both themes. */
+export const ACCENT = '#FFC53D';
+
 const DARK: Theme = {
   name: 'dark',
   background: '#0B0E13',
@@ -28,9 +31,9 @@ const DARK: Theme = {
   line: '#2A3340',
   text: '#F2F5F9',
   quiet: '#9AA6B6',
-  accent: '#FFC53D',
+  accent: ACCENT,
   onAccent: '#14110A',
-  accentText: '#FFC53D',
+  accentText: ACCENT,
   live: '#3DDC97',
   error: '#FF7A7A',
   me: '#5AA9FF',
@@ -53,7 +56,7 @@ const LIGHT: Theme = {
   line: '#D9DFE7',
   text: '#11161E',
   quiet: '#525E6E',
-  accent: '#FFC53D',
+  accent: ACCENT,
   onAccent: '#14110A',
   accentText: '#835600',
   live: '#086B41',

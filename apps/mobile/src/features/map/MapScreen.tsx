@@ -21,7 +21,7 @@ import { DriverList } from './DriverList';
 import { DriverSheet } from './DriverSheet';
 import { useLiveMap, useMapChoice } from './live-map-context';
 import { MapNotices } from './MapNotices';
-import { PinArt } from './pin-art';
+import { usePinArt } from './pin-art';
 import { TopShade } from './TopShade';
 import { TypeChips } from './TypeChips';
 
@@ -39,9 +39,8 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
   const selectedId = useMapChoice((choices) => choices.selectedId);
   const [list, setList] = useState<{ only?: string[] }>();
 
-  useEffect(() => {
-    if (visible) return liveMap.run(new PinArt(theme, (path) => api.url(path)));
-  }, [visible, liveMap, theme, api]);
+  const art = usePinArt();
+  useEffect(() => (visible ? liveMap.run(art) : undefined), [visible, liveMap, art]);
 
   function closeSheets(): void {
     liveMap.select(undefined);

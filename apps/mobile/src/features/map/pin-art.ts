@@ -1,7 +1,9 @@
 import type { PinCard } from '@car-meet-map/contract/presence';
+import { useMemo } from 'react';
 import type { Drawing, Shape } from '../../platform/map/types';
+import { useAccount } from '../../session/account';
 import { initialsOf } from '../../ui/Avatar';
-import { FONTS, ringColor, type Theme } from '../../ui/theme';
+import { FONTS, ringColor, useTheme, type Theme } from '../../ui/theme';
 
 const MAX_KEPT = 1000;
 
@@ -66,6 +68,16 @@ export class PinArt {
     ]);
   }
 
+  stop(number: number, highlighted: boolean): Drawing {
+    const { text, background, accent, onAccent } = this.#theme;
+    const [fill, ink] = highlighted ? [accent, onAccent] : [text, background];
+    return this.#once(`stop ${number} ${highlighted}`, 32, () => [
+      disc(32, background),
+      disc(28, fill),
+      words(String(number), 17, ink),
+    ]);
+  }
+
   me(live: boolean): Drawing {
     const color = live ? this.#theme.live : this.#theme.me;
     return this.#once(`me ${live}`, 46, () => [
@@ -85,4 +97,9 @@ export class PinArt {
     this.#made.set(name, drawing);
     return drawing;
   }
+}
+
+export function usePinArt(): PinArt {
+  const [theme, { api }] = [useTheme(), useAccount()];
+  return useMemo(() => new PinArt(theme, (path) => api.url(path)), [theme, api]);
 }

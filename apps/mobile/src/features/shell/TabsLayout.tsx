@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReadAll } from '../../session/queries';
-import { FriendsIcon, MapIcon, type Icon } from '../../ui/icons';
+import { FriendsIcon, MapIcon, RouteIcon, type Icon } from '../../ui/icons';
 import { FONTS, useTheme } from '../../ui/theme';
 
 const BAR_HEIGHT = 60;
@@ -42,6 +42,7 @@ export function TabsLayout(): ReactNode {
       }}
     >
       <Tabs.Screen name="index" options={tab('Map', MapIcon)} />
+      <Tabs.Screen name="routes" options={tab('Routes', RouteIcon)} />
       <Tabs.Screen
         name="friends"
         options={{ ...tab('Friends', FriendsIcon), tabBarBadge: waiting?.length || undefined }}

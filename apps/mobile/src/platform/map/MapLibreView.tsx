@@ -1,15 +1,23 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { AttributionControl, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { AttributionControl, Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import './maplibre-controls.css';
 import { addMarkerLayer, showMarkers } from './maplibre-markers';
 import { FLIGHT_MS, MARKERS, MAX_ZOOM, topMarkerId } from './marker-layer';
+import {
+  FIT_PADDING,
+  MAX_FIT_ZOOM,
+  PATH,
+  PATH_LAYOUT,
+  PATH_PAINT,
+  pathCollection,
+} from './path-layer';
 import type { MapViewProps } from './types';
 
 setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
 export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
-  const { styleUrl, markers, insetBottom } = props;
+  const { styleUrl, markers, path, insetBottom } = props;
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibre>(null);
   const latest = useEffectEvent(() => props);
@@ -41,13 +49,23 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
     reportViewport();
     map.on('moveend', reportViewport);
     map.on('style.load', () => {
+      map.addSource(PATH, { type: 'geojson', data: pathCollection(latest().path) });
+      map.addLayer({
+        id: PATH,
+        type: 'line',
+        source: PATH,
+        layout: PATH_LAYOUT,
+        paint: PATH_PAINT,
+      });
       addMarkerLayer(map);
       showMarkers(map, markers.getState());
     });
     map.on('click', ({ point, lngLat }) => {
-      const id = topMarkerId(map.queryRenderedFeatures(point, { layers: [MARKERS] }));
-      if (id) latest().onMarkerPress(id);
-      else latest().onMapPress(lngLat.wrap());
+      const id = topMarkerId(
+        map.queryRenderedFeatures(point).filter(({ source }) => source === MARKERS),
+      );
+      if (id) latest().onMarkerPress?.(id);
+      else latest().onMapPress?.(lngLat.wrap());
     });
     const unsubscribe = markers.subscribe((shown) => showMarkers(map, shown));
 
@@ -59,7 +77,18 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
 
   useEffect(() => void mapRef.current?.setStyle(styleUrl, { diff: false }), [styleUrl]);
 
+  useEffect(
+    () => void mapRef.current?.getSource<GeoJSONSource>(PATH)?.setData(pathCollection(path)),
+    [path],
+  );
+
   useImperativeHandle(ref, () => ({
+    fit: (box) =>
+      mapRef.current?.fitBounds([...box], {
+        padding: FIT_PADDING,
+        maxZoom: MAX_FIT_ZOOM,
+        animate: false,
+      }),
     flyTo({ lat, lng, zoom }, coveredBelow = 0) {
       const offset: [number, number] = [0, -coveredBelow / 2];
       mapRef.current?.flyTo({ center: [lng, lat], zoom, offset, duration: FLIGHT_MS });

@@ -3,8 +3,9 @@ import { useEffect, useImperativeHandle, useRef, type ComponentRef, type ReactNo
 import { StyleSheet, useColorScheme } from 'react-native';
 import { MapIcon } from '../../ui/icons';
 import { StateMessage } from '../../ui/StateMessage';
-import { MarkerImages, MarkerSource } from './MapboxMarkers';
+import { MarkerImages, MarkerSource, PathSource } from './MapboxLayers';
 import { FLIGHT_MS, MAX_ZOOM } from './marker-layer';
+import { FIT_PADDING } from './path-layer';
 import type { MapViewProps, Viewport } from './types';
 
 /** Mapbox wants a token even to draw our own server's map. */
@@ -23,6 +24,10 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
   useEffect(() => void (TOKEN && Mapbox.setTelemetryEnabled(false)), []);
 
   useImperativeHandle(ref, () => ({
+    fit([west, south, east, north]) {
+      const { top, right, bottom, left } = FIT_PADDING;
+      camera.current?.fitBounds([east, north], [west, south], [top, right, bottom, left], 0);
+    },
     flyTo({ lat, lng, zoom }, coveredBelow = 0) {
       camera.current?.setCamera({
         centerCoordinate: [lng, lat],
@@ -56,7 +61,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
       onMapIdle={(state) => props.onViewportChange(viewportOf(state))}
       onPress={({ geometry }) => {
         const [lng = 0, lat = 0] = geometry.coordinates;
-        props.onMapPress({ lat, lng });
+        props.onMapPress?.({ lat, lng });
       }}
     >
       <Mapbox.Camera
@@ -67,6 +72,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
           zoomLevel: initialCamera.zoom,
         }}
       />
+      <PathSource path={props.path} />
       <MarkerImages markers={props.markers} />
       <MarkerSource markers={props.markers} onMarkerPress={props.onMarkerPress} />
     </Mapbox.MapView>

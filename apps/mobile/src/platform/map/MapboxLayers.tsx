@@ -1,4 +1,4 @@
-import Mapbox, { type SymbolLayerStyle } from '@rnmapbox/maps';
+import Mapbox from '@rnmapbox/maps';
 import { memo, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, G, Image, Rect, Text } from 'react-native-svg';
@@ -12,15 +12,30 @@ import {
   MARKERS,
   topMarkerId,
 } from './marker-layer';
+import { PATH, PATH_LAYOUT, PATH_PAINT, pathCollection } from './path-layer';
 import type { Drawing, MapViewProps, Shape } from './types';
 
 /** Mapbox's React components spell `icon-image` as `iconImage`. */
-const LAYER_STYLE = Object.fromEntries(
-  Object.entries(MARKER_LAYOUT).map(([name, value]) => [
+function camelCased(style: object): object {
+  const entries = Object.entries(style).map(([name, value]) => [
     name.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase()),
     value,
-  ]),
-) as SymbolLayerStyle;
+  ]);
+  return Object.fromEntries(entries);
+}
+
+const MARKER_STYLE = camelCased(MARKER_LAYOUT);
+const PATH_STYLE = camelCased({ ...PATH_LAYOUT, ...PATH_PAINT });
+
+export const PathSource = memo(function PathSource({
+  path,
+}: Pick<MapViewProps, 'path'>): ReactNode {
+  return (
+    <Mapbox.ShapeSource id={PATH} shape={pathCollection(path)}>
+      <Mapbox.LineLayer id={PATH} style={PATH_STYLE} />
+    </Mapbox.ShapeSource>
+  );
+});
 
 type Props = Pick<MapViewProps, 'markers' | 'onMarkerPress'>;
 
@@ -31,10 +46,10 @@ export function MarkerSource({ markers, onMarkerPress }: Props): ReactNode {
       shape={markerCollection(useStore(markers))}
       onPress={({ features }) => {
         const id = topMarkerId(features);
-        if (id) onMarkerPress(id);
+        if (id) onMarkerPress?.(id);
       }}
     >
-      <Mapbox.SymbolLayer id={MARKERS} style={LAYER_STYLE} />
+      <Mapbox.SymbolLayer id={MARKERS} style={MARKER_STYLE} />
     </Mapbox.ShapeSource>
   );
 }

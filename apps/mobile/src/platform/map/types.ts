@@ -1,4 +1,5 @@
 import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
+import type { LineString } from 'geojson';
 import type { Ref } from 'react';
 import type { StoreApi } from 'zustand';
 
@@ -34,6 +35,7 @@ export interface Viewport extends Camera {
 export interface MapHandle {
   /** Puts the place in the middle of what `coveredBelow` points of sheet leave free. */
   flyTo(camera: Camera, coveredBelow?: number): void;
+  fit(box: BBox): void;
 }
 
 export interface MapViewProps {
@@ -42,9 +44,11 @@ export interface MapViewProps {
   initialCamera: Camera;
   /** A store rather than a list, so that a moving marker redraws one layer and no screen. Later markers are on top. */
   markers: StoreApi<Marker[]>;
+  /** Drawn under the markers. */
+  path?: LineString;
   /** Points of the bottom edge that controls cover; the map's credit stays above them. */
   insetBottom: number;
   onViewportChange(viewport: Viewport): void;
-  onMarkerPress(id: string): void;
-  onMapPress(place: LatLng): void;
+  onMarkerPress?(id: string): void;
+  onMapPress?(place: LatLng): void;
 }
