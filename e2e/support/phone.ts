@@ -22,14 +22,23 @@ export async function openPhone(
 
   /** What the map really draws: each marker's id, picture, and place on the screen. */
   const markers = () =>
-    page.getByTestId('map').evaluate(({ map }) => {
-      if (!map?.getLayer('markers')) return [];
-      const { left, top } = map.getContainer().getBoundingClientRect();
-      return map.queryRenderedFeatures({ layers: ['markers'] }).map(({ properties, geometry }) => {
-        const [{ x, y }, [lng, lat]] = [map.project(geometry.coordinates), geometry.coordinates];
-        return { ...properties, lat, lng, x: left + x, y: top + y };
+    page
+      .getByTestId('map')
+      .filter({ visible: true })
+      .last()
+      .evaluate(({ map }) => {
+        if (!map?.getLayer('markers')) return [];
+        const { left, top } = map.getContainer().getBoundingClientRect();
+        return map
+          .queryRenderedFeatures({ layers: ['markers'] })
+          .map(({ properties, geometry }) => {
+            const [{ x, y }, [lng, lat]] = [
+              map.project(geometry.coordinates),
+              geometry.coordinates,
+            ];
+            return { ...properties, lat, lng, x: left + x, y: top + y };
+          });
       });
-    });
 
   return {
     page,

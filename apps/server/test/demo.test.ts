@@ -6,7 +6,7 @@ import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
 import { listFriends, sendFriendRequest } from '@car-meet-map/contract/friends';
 import { metresBetween } from '@car-meet-map/contract/geometry';
 import { updateMe } from '@car-meet-map/contract/users';
-import { BUNDLED_REGION } from '../src/geo/region.ts';
+import { BUNDLED } from '../src/geo/bundled.ts';
 import { readRoads } from '../src/geo/roads.ts';
 import { runCommand } from './support/command.ts';
 import { freshStorage } from './support/database.ts';
@@ -36,13 +36,13 @@ test('simulated drivers follow the roads and accept requests, and `serve` has no
   await api.call(updateMe, { body: { username: 'newcomer' } });
 
   const { pins, watch, socket } = await connect({ url, token });
-  watch(BUNDLED_REGION.bounds);
+  watch(BUNDLED.bounds);
   await eventually(() => assert.equal(pins.size, 40));
   const first = new Map(pins);
   await eventually(() => {
     for (const [id, pin] of pins) assert.ok(metresBetween(pin, first.get(id)) > 1);
   });
-  const roads = await readRoads(BUNDLED_REGION.osmFile);
+  const roads = await readRoads(BUNDLED.osmFile);
   for (const pin of pins.values()) {
     assert.ok(pin.simulated && roads.some((road) => isOn(road, pin)), pin.username);
   }

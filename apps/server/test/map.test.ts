@@ -6,7 +6,7 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { PbfReader } from 'pbf';
 import sharp from 'sharp';
 import { mapConfig } from '../src/features/map/feature.ts';
-import { BUNDLED_REGION } from '../src/geo/region.ts';
+import { BUNDLED } from '../src/geo/bundled.ts';
 import { startTestServer } from './support/server.ts';
 
 const server = await startTestServer();
@@ -77,6 +77,6 @@ test('glyphs are served, and addresses outside the map are missing', async () =>
 });
 
 test('a named style replaces both themes, unless a light one is named too', () => {
-  assert.deepEqual(mapConfig(BUNDLED_REGION, 'a').styles, { dark: 'a', light: 'a' });
-  assert.deepEqual(mapConfig(BUNDLED_REGION, 'a', 'b').styles, { dark: 'a', light: 'b' });
+  assert.deepEqual(mapConfig(BUNDLED, 'a').styles, { dark: 'a', light: 'a' });
+  assert.deepEqual(mapConfig(BUNDLED, 'a', 'b').styles, { dark: 'a', light: 'b' });
 });

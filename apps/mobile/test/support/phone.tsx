@@ -53,10 +53,15 @@ export async function launchApp({ token, permission = 'granted', url = '/' } = {
       await fireEvent(native('RNMBXMapView')[0], 'mapIdle', { properties });
     },
 
-    markers: () => JSON.parse(native('RNMBXShapeSource')[0].props.shape).features,
+    markers: () => JSON.parse(native('RNMBXShapeSource').at(-1).props.shape).features,
+    path: () => JSON.parse(native('RNMBXShapeSource')[0].props.shape).features[0]?.geometry,
+    tapMap: ({ lat, lng }) =>
+      fireEvent(native('RNMBXMapView')[0], 'press', {
+        nativeEvent: { payload: { geometry: { coordinates: [lng, lat] } } },
+      }),
     imageNames: () => native('RNMBXImage').map(({ props }) => props.name),
     tapMarker: (feature) =>
-      fireEvent(native('RNMBXShapeSource')[0], 'mapboxShapeSourcePress', {
+      fireEvent(native('RNMBXShapeSource').at(-1), 'mapboxShapeSourcePress', {
         nativeEvent: { payload: { features: [feature], coordinates: {}, point: {} } },
       }),
   };
