@@ -9,7 +9,7 @@ import { valhallaConfig } from './config.ts';
 export const HEIGHT_EVERY_M = 30;
 
 /** Valhalla shares libuv's four threads with file access, so it may have only half of them. */
-const CALLS_AT_ONCE = 2;
+export const CALLS_AT_ONCE = 2;
 
 /** It reports missing elevation as -500 or lower. */
 const LOWEST_ROAD_M = -450;

@@ -4,7 +4,7 @@ import type { PlanInput, Stop } from '@car-meet-map/contract/routes';
 import { LRUCache } from 'lru-cache';
 import type { Region } from '../region.ts';
 import { MAX_METRES_FROM_ROAD } from './config.ts';
-import { Engine, NoRouteError, type Leg } from './engine.ts';
+import { CALLS_AT_ONCE, Engine, NoRouteError, type Leg } from './engine.ts';
 
 const REMEMBERED_POINTS = 500_000;
 
@@ -70,10 +70,8 @@ export class Planner {
       );
     const legs = keys.map((key) => this.#legs.get(key));
 
-    // Each run of unknown legs is one call.
-    for (let first = legs.indexOf(undefined); first !== -1; first = legs.indexOf(undefined)) {
-      const known = legs.findIndex((leg, index) => index > first && leg);
-      const run = stops.slice(first, (known === -1 ? legs.length : known) + 1);
+    const calls = batchUnknown(legs).map(async ({ first, count }) => {
+      const run = stops.slice(first, first + count + 1);
       const planned = await this.#engine
         .route(region, run, avoidMotorways)
         .catch(async (error: unknown) => {
@@ -82,7 +80,10 @@ export class Planner {
       planned.forEach((leg, offset) =>
         this.#legs.set(keys[first + offset] ?? '', (legs[first + offset] = leg)),
       );
-    }
+    });
+    // In order, so that the error is about the earliest stop at fault.
+    for (const call of await Promise.allSettled(calls))
+      if (call.status === 'rejected') throw call.reason;
     return legs as Leg[];
   }
 
@@ -98,6 +99,19 @@ export class Planner {
       `No road leads from stop ${firstNumber + leg} to stop ${firstNumber + leg + 1}`,
     );
   }
+}
+
+/** Runs of legs that are not remembered, short enough to keep all of the engine's threads busy. */
+function batchUnknown(legs: (Leg | undefined)[]): { first: number; count: number }[] {
+  const longest = Math.ceil(legs.filter((leg) => !leg).length / CALLS_AT_ONCE);
+  const batches: { first: number; count: number }[] = [];
+  legs.forEach((leg, index) => {
+    if (leg) return;
+    const last = batches.at(-1);
+    if (last && last.first + last.count === index && last.count < longest) last.count++;
+    else batches.push({ first: index, count: 1 });
+  });
+  return batches;
 }
 
 function notNearRoad(stopNumber: number): ApiError {
