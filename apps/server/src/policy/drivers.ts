@@ -16,7 +16,7 @@ export function areFriends(one: UserId, other: UserId): Rule {
 }
 
 /** Whichever of the two did the blocking, they see nothing of each other. */
-export function noBlockBetween(one: UserId, other: UserId): Rule {
+function noBlockBetween(one: UserId, other: UserId): Rule {
   return sql`not exists (
     select from blocks as block
     where (block.blocker_id = ${one} and block.blocked_id = ${other})

@@ -6,7 +6,7 @@ import type { Tags } from '../osm.ts';
 import { searchWords } from '../search-words.ts';
 
 /** How far from its centre each kind of settlement lends its name. */
-export const TOWN_REACH_M: Record<string, number> = {
+const TOWN_REACH_M: Record<string, number> = {
   city: 15_000,
   town: 5000,
   village: 2000,

@@ -15,7 +15,7 @@ import { FeatureStore } from './feature-store.ts';
 import { Gazetteer } from './gazetteer.ts';
 import { terrainTile } from './terrain-tiles.ts';
 
-export const MAX_EXTRACT_MB = 250;
+const MAX_EXTRACT_MB = 250;
 
 /** Each is held in memory, at up to 52 MB. */
 const MAX_ELEVATION_TILES = 24;
