@@ -100,7 +100,7 @@ test('a failed or killed import names its cause and leaves the old state whole',
     [/not sorted/, await fileOf('unsorted.osm.pbf', writeOsmPbf(NODES, WAYS.toReversed()))],
     [/looks like XML/, await fileOf('map.osm', '<?xml version="1.0"?><osm/>')],
     [/no roads/, await fileOf('empty.osm.pbf', writeOsmPbf(NODES, []))],
-    [/over the limit of 250 MB/, `${TERRAIN_URL}/huge`],
+    [/over the limit of 210 MB/, `${TERRAIN_URL}/huge`],
     [/not a whole SRTM tile/, good, '--elevation', await fileOf('S34W071.hgt', hgt.subarray(100))],
   ]) {
     const { code, output } = await region('add', 'Santiago', '--osm', ...args);

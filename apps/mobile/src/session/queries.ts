@@ -51,14 +51,14 @@ async function readPage<E extends Endpoint>(
 /** A list that loads its next page as it is scrolled. */
 export function useReadPages<E extends Endpoint>(
   endpoint: E,
-  query: QueryOf<E>,
+  query: QueryOf<E> & object,
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const { api } = useAccount();
   return useInfiniteQuery({
     queryKey: [...keyOf(endpoint), 'pages', query],
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor, signal }) =>
-      readPage(api, endpoint, { ...(query as object), cursor }, signal),
+      readPage(api, endpoint, { ...query, cursor }, signal),
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });

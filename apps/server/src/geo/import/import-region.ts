@@ -15,7 +15,8 @@ import { FeatureStore } from './feature-store.ts';
 import { Gazetteer } from './gazetteer.ts';
 import { terrainTile } from './terrain-tiles.ts';
 
-const MAX_EXTRACT_MB = 250;
+/** About what fits in 4 GB of memory. */
+const MAX_EXTRACT_MB = 210;
 
 /** Each is held in memory, at up to 52 MB. */
 const MAX_ELEVATION_TILES = 24;
