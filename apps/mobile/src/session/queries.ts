@@ -1,6 +1,6 @@
 import type { Api, Input, InputArgs, Output } from '@car-meet-map/client/api';
 import { getConfig, type ServerConfig } from '@car-meet-map/contract/config';
-import type { Endpoint, QueryOf } from '@car-meet-map/contract/endpoint';
+import type { Endpoint } from '@car-meet-map/contract/endpoint';
 import { MAX_PAGE_SIZE, type Page } from '@car-meet-map/contract/paging';
 import { getMe, type Me } from '@car-meet-map/contract/users';
 import {
@@ -51,7 +51,7 @@ async function readPage<E extends Endpoint>(
 /** A list that loads its next page as it is scrolled. */
 export function useReadPages<E extends Endpoint>(
   endpoint: E,
-  query: QueryOf<E> & object,
+  query: Record<string, string>,
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const { api } = useAccount();
   return useInfiniteQuery({
