@@ -1,4 +1,5 @@
 import { accountsFeature } from '../features/accounts/feature.ts';
+import { blocksFeature } from '../features/blocks/feature.ts';
 import type { Context } from '../features/context.ts';
 import type { Feature } from '../features/feature.ts';
 import { friendsFeature } from '../features/friends/feature.ts';
@@ -33,6 +34,7 @@ export async function createFeatures(
     accountsFeature(context),
     profilesFeature(context),
     friendsFeature(context, live),
+    blocksFeature(context),
     presenceFeature(context, live),
     mapFeature(regions),
     placesFeature(context, regions),

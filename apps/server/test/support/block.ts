@@ -1,10 +1,5 @@
-import { driversChanged } from '../../src/features/events.ts';
+import { blockDriver } from '@car-meet-map/contract/blocks';
 
-export async function block(server, blocker, blocked) {
-  await server.db
-    .insertInto('blocks')
-    .values({ blocker_id: blocker.id, blocked_id: blocked.id, created_at: server.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await server.context.bus.publish(driversChanged, { userIds: [blocker.id, blocked.id] });
+export function block(_server, blocker, blocked) {
+  return blocker.call(blockDriver, { params: { userId: blocked.id } });
 }
