@@ -9,6 +9,9 @@ export const serverConfig = object({
   demo: boolean().defined(),
   /** Whether sign-in codes are printed in the server's terminal instead of being mailed. */
   local_inbox: boolean().defined(),
+  /** The operator's own pages, where they have named them. */
+  terms_url: string().nullable().defined(),
+  privacy_url: string().nullable().defined(),
   map: object({
     /** Each style is a full URL, or a path on this server. */
     styles: object({ dark: string().defined(), light: string().defined() }),

@@ -3,11 +3,13 @@ import { endpoint } from './endpoint.ts';
 import { id, timestamp } from './fields.ts';
 import { line, typed } from './text.ts';
 import { vehicle, vehicleName, vehicleType } from './vehicles.ts';
+import { zone } from './zones.ts';
 
 export const VISIBILITIES = ['everyone', 'friends', 'hidden'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 
 export const MAX_CONTACT_LINE = 100;
+export const MIN_AGE = 18;
 
 const USERNAME = 'Use 3–20 letters (a–z), digits or underscores.';
 export const username = typed((text) => text.trim().replace(/^@/, '').toLowerCase())
@@ -34,16 +36,26 @@ export const me = userCard.shape({
   username: string().nullable().defined(),
   email: string().defined(),
   contact_line: string().nullable().defined(),
+  contact_friends_only: boolean().defined(),
   visibility: visibility.defined(),
+  /** Here so that the phone never knows that it may share without knowing where it may not. */
+  zones: array(zone).defined(),
+  /** Whether the offer of a first privacy zone has been answered. */
+  zone_offered: boolean().defined(),
   primary_vehicle_id: id.nullable(),
   created_at: timestamp,
 });
 export type Me = InferType<typeof me>;
 
+const YES_OR_NO = 'This must be true or false.';
+const yesOrNo = boolean().typeError(YES_OR_NO).nonNullable(YES_OR_NO);
+
 export const meInput = object({
   username,
   visibility,
   contact_line: line(MAX_CONTACT_LINE).nullable(),
+  contact_friends_only: yesOrNo,
+  zone_offered: yesOrNo,
   /** Belongs to the calling device; null stops its pushes. */
   push_token: line(200).nullable(),
 });

@@ -10,6 +10,7 @@ import { LiveDrivers } from '../features/presence/live-drivers.ts';
 import { profilesFeature } from '../features/profiles/feature.ts';
 import { routesFeature } from '../features/routes/feature.ts';
 import { systemFeature } from '../features/system/feature.ts';
+import { zonesFeature } from '../features/zones/feature.ts';
 import { bundledRegion } from '../geo/bundled.ts';
 import { regionsFolder } from '../geo/install.ts';
 import { Regions } from '../geo/regions.ts';
@@ -29,12 +30,15 @@ export async function createFeatures(
       public_url: context.publicUrl,
       demo,
       local_inbox: !settings.SMTP_URL,
+      terms_url: settings.TERMS_URL ?? null,
+      privacy_url: settings.PRIVACY_URL ?? null,
       map: mapConfig(regions.home, settings.MAP_STYLE_URL, settings.MAP_STYLE_URL_LIGHT),
     })),
     accountsFeature(context),
     profilesFeature(context),
     friendsFeature(context, live),
     blocksFeature(context),
+    zonesFeature(context),
     presenceFeature(context, live),
     mapFeature(regions),
     placesFeature(context, regions),

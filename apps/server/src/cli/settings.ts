@@ -30,6 +30,8 @@ const schema = object({
   DATABASE_URL: url('postgres', 'postgresql'),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: string().matches(/\S@\S/, 'MAIL_FROM must hold an email address'),
+  TERMS_URL: url('http', 'https'),
+  PRIVACY_URL: url('http', 'https'),
   MAP_STYLE_URL: url('http', 'https'),
   MAP_STYLE_URL_LIGHT: url('http', 'https'),
   TERRAIN_URL: url('http', 'https').default('https://elevation-tiles-prod.s3.amazonaws.com/skadi'),

@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import drivers from './migrations/001-drivers.ts';
 import routes from './migrations/002-routes.ts';
+import safety from './migrations/005-safety.ts';
 import type { Db } from './schema.ts';
 
 /** A released migration is never edited: add another. */
 const SCRIPTS: Record<string, string> = {
   '001-drivers': drivers,
   '002-routes': routes,
+  '005-safety': safety,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -2,11 +2,18 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { PresenceTables } from './tables/presence.ts';
 import type { RelationshipTables } from './tables/relationships.ts';
+import type { ReportTables } from './tables/reports.ts';
 import type { RequestTables } from './tables/requests.ts';
 import type { RouteTables } from './tables/routes.ts';
 
 export interface Schema
-  extends AccountTables, PresenceTables, RelationshipTables, RequestTables, RouteTables {}
+  extends
+    AccountTables,
+    PresenceTables,
+    RelationshipTables,
+    ReportTables,
+    RequestTables,
+    RouteTables {}
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Schema>;

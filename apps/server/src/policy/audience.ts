@@ -1,17 +1,14 @@
 /** Who may see a driver's live pin, in a form that the map can hold in memory and ask cheaply. */
-import { metresBetween, type LatLng } from '@car-meet-map/contract/geometry';
+import type { LatLng } from '@car-meet-map/contract/geometry';
 import type { Visibility } from '@car-meet-map/contract/users';
+import { isInAnyZone, type Circle } from '@car-meet-map/contract/zones';
 import { sql, type RawBuilder } from 'kysely';
-
-interface Zone extends LatLng {
-  radius_m: number;
-}
 
 export interface AudienceFacts {
   visibility: Visibility;
   friends: string[];
   blocked: string[];
-  zones: Zone[];
+  zones: Circle[];
 }
 
 /** The facts about the `users` row in scope. */
@@ -43,7 +40,7 @@ export class Audience {
   readonly friends: ReadonlySet<string>;
   readonly #everyone: boolean;
   readonly #blocked: ReadonlySet<string>;
-  readonly #zones: Zone[];
+  readonly #zones: Circle[];
 
   constructor({ visibility, friends, blocked, zones }: AudienceFacts) {
     this.hidden = visibility === 'hidden';
@@ -60,6 +57,6 @@ export class Audience {
 
   /** Whether a position here may be shown to anyone, or stored. */
   allowsPlace(place: LatLng): boolean {
-    return !this.hidden && this.#zones.every((zone) => metresBetween(zone, place) > zone.radius_m);
+    return !this.hidden && !isInAnyZone(this.#zones, place);
   }
 }

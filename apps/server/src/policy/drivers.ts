@@ -24,10 +24,15 @@ function noBlockBetween(one: UserId, other: UserId): Rule {
   )`;
 }
 
+/** Signed up, and not suspended. Of anyone else, nothing is shown to others. */
+export function isInGoodStanding(alias = 'users'): Rule {
+  return sql`(${column(alias, 'username')} is not null and ${column(alias, 'suspended_at')} is null)`;
+}
+
 /** The username, the avatar and the primary vehicle's name. */
 export function canSeeDriver(viewer: UserId, alias = 'users'): Rule {
   return sql`(${column(alias, 'id')} = ${viewer} or (
-    ${column(alias, 'username')} is not null and ${noBlockBetween(viewer, column(alias, 'id'))}
+    ${isInGoodStanding(alias)} and ${noBlockBetween(viewer, column(alias, 'id'))}
   ))`;
 }
 
@@ -41,7 +46,11 @@ export function canSeeGarage(viewer: UserId, alias = 'users'): Rule {
 }
 
 export function canSeeContactLine(viewer: UserId, alias = 'users'): Rule {
-  return canSeeGarage(viewer, alias);
+  return sql`(${canSeeGarage(viewer, alias)} and (
+    not ${column(alias, 'contact_friends_only')}
+    or ${column(alias, 'id')} = ${viewer}
+    or ${areFriends(viewer, column(alias, 'id'))}
+  ))`;
 }
 
 /** Whether they are online, and where and when they were last seen. */

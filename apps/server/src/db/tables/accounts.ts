@@ -10,6 +10,9 @@ export interface AccountTables {
     /** Names the current avatar, and is the secret in its URL. */
     photo_key: string | null;
     contact_line: string | null;
+    contact_friends_only: Generated<boolean>;
+    zone_offered: Generated<boolean>;
+    suspended_at: Date | null;
     visibility: Generated<Visibility>;
     primary_vehicle_id: string | null;
     simulated: GeneratedAlways<boolean>;

@@ -11,8 +11,10 @@ export interface PresenceTables {
     updated_at: Date | null;
     online: Generated<boolean>;
     heard_at: Date | null;
-    /** Raised by each erasure. A save from an earlier epoch changes nothing. */
+    /** Raised by each erasure and each new zone. A save from an earlier epoch changes nothing. */
     epoch: Generated<number>;
+    /** Raised when the position held in memory must go too, wherever it is. */
+    erasures: Generated<number>;
   };
   privacy_zones: {
     id: Generated<string>;

@@ -7,15 +7,17 @@ import type { Context } from '../context.ts';
 import { announceDriverChange } from '../events.ts';
 import type { Caller, Sendable } from '../feature.ts';
 import { erasePosition } from '../presence/stored.ts';
+import { zonesOf } from '../zones/zones.ts';
 import { setPushToken } from './sessions.ts';
 
 export async function readMe(db: Db, userId: string): Promise<Sendable<Me>> {
   const row = await db
     .selectFrom('users')
     .select([cardColumn, 'email', 'contact_line', 'visibility', 'primary_vehicle_id', 'created_at'])
+    .select(['contact_friends_only', 'zone_offered'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return flattenCard(row);
+  return { ...flattenCard(row), zones: await zonesOf(db, userId) };
 }
 
 export async function changeMe(

@@ -8,8 +8,9 @@ import { Audience, audienceFacts } from '../../policy/audience.ts';
 export interface DriverAccess {
   audience: Audience;
   card: PinCard;
-  /** See `epoch` in the presence table. */
+  /** See the presence table. */
   epoch: number;
+  erasures: number;
 }
 
 /** One statement, so that the audience and the epoch are from the same moment. */
@@ -17,13 +18,13 @@ export async function loadAccess(db: Db, userIds: string[]): Promise<Map<string,
   const rows = await db
     .selectFrom('users')
     .innerJoin('presence', 'presence.user_id', 'users.id')
-    .select([cardColumn, audienceFacts.as('facts'), 'epoch'])
+    .select([cardColumn, audienceFacts.as('facts'), 'epoch', 'erasures'])
     .where('users.id', '=', sql<string>`any(${userIds}::uuid[])`)
     .execute();
   return new Map(
-    rows.map(({ card: { id, ...card }, facts, epoch }) => [
+    rows.map(({ card: { id, ...card }, facts, ...counts }) => [
       id,
-      { card, epoch, audience: new Audience(facts) },
+      { card, ...counts, audience: new Audience(facts) },
     ]),
   );
 }

@@ -78,7 +78,7 @@ export class Driver {
   setAccess(access: DriverAccess): void {
     clearTimeout(this.#staleTimer);
     this.#staleTimer = undefined;
-    const erased = this.#access !== undefined && this.#access.epoch !== access.epoch;
+    const erased = this.#access !== undefined && this.#access.erasures !== access.erasures;
     this.#access = access;
     this.#accessIsCurrent = true;
     this.unsaved = true;

@@ -1,5 +1,6 @@
 /** The one position per driver that is kept, for "last seen". */
 import { PRESENCE_EXPIRY_MS } from '@car-meet-map/contract/presence';
+import { isInAnyZone, type Circle } from '@car-meet-map/contract/zones';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
@@ -35,21 +36,33 @@ export async function savePresence(db: Db, saves: PresenceSave[]): Promise<void>
   `.execute(db);
 }
 
+const NO_POSITION = { lat: null, lng: null, heading: null, updated_at: null };
+
 /** Also voids every save that is queued or in flight for this driver. */
 export async function erasePosition(tx: Tx, userId: string): Promise<void> {
   await tx.db
     .updateTable('presence')
     .set((eb) => ({
-      lat: null,
-      lng: null,
-      heading: null,
-      updated_at: null,
+      ...NO_POSITION,
       online: false,
       heard_at: null,
       epoch: eb('epoch', '+', 1),
+      erasures: eb('erasures', '+', 1),
     }))
     .where('user_id', '=', userId)
     .execute();
+}
+
+/** For a new zone. Saves in flight are voided wherever they are, since they were not held to it. */
+export async function erasePositionWithin(tx: Tx, userId: string, zone: Circle): Promise<void> {
+  const row = tx.db.updateTable('presence').where('user_id', '=', userId);
+  const { lat, lng } = await row
+    .set((eb) => ({ epoch: eb('epoch', '+', 1) }))
+    .returning(['lat', 'lng'])
+    .executeTakeFirstOrThrow();
+  if (lat !== null && lng !== null && isInAnyZone([zone], { lat, lng })) {
+    await row.set(NO_POSITION).execute();
+  }
 }
 
 /** Whether the `presence` row is online, whether or not the scheduled job has run. */
