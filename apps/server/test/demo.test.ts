@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { Api } from '@car-meet-map/client/api';
 import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
+import { listFeed } from '@car-meet-map/contract/feed';
 import { listFriends, sendFriendRequest } from '@car-meet-map/contract/friends';
 import { metresBetween } from '@car-meet-map/contract/geometry';
+import { listLiveMeets, listMeetsTonight } from '@car-meet-map/contract/meets';
+import { listPings, sendPing } from '@car-meet-map/contract/pings';
 import { updateMe } from '@car-meet-map/contract/users';
 import { BUNDLED } from '../src/geo/bundled.ts';
 import { readRoads } from '../src/geo/roads.ts';
@@ -51,6 +54,15 @@ test('simulated drivers follow the roads and accept requests, and `serve` has no
   await eventually(async () => {
     assert.partialDeepStrictEqual((await api.call(listFriends)).items, [{ online: true }]);
   });
+  await api.call(sendPing, { body: {} });
+  await eventually(async () => {
+    const query = BUNDLED.centre;
+    assert.equal((await api.call(listMeetsTonight, { query })).items.length, 3);
+    assert.equal((await api.call(listLiveMeets, { query })).items.length, 1);
+    assert.equal((await api.call(listPings)).items[0].answers.length, 1);
+    const kinds = new Set((await api.call(listFeed)).items.map(({ kind }) => kind));
+    assert.ok(kinds.has('friend_online') && kinds.has('route_posted'));
+  }, 60_000);
   socket.close();
   assert.equal(await demo.stop(), 0);
   assert.doesNotMatch(demo.output(), /stumbled/);

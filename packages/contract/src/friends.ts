@@ -1,4 +1,4 @@
-import { boolean, object, string, type InferType } from 'yup';
+import { boolean, number, object, string, type InferType } from 'yup';
 import { endpoint } from './endpoint.ts';
 import { coordinates, id, timestamp } from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
@@ -11,6 +11,10 @@ export const friend = userCard.shape({
   last_seen: object({ ...coordinates, updated_at: timestamp })
     .nullable()
     .defined(),
+  /** The name of where they were last seen, if it has one. */
+  place_label: string().nullable().defined(),
+  /** Whether I have muted their pings. */
+  muted: boolean().defined(),
 });
 export type Friend = InferType<typeof friend>;
 
@@ -33,6 +37,18 @@ export const listFriends = endpoint({
   access: 'member',
   query: object(pageQuery),
   reply: pageOf(friend),
+});
+
+const suggestion = userCard.shape({ mutual_count: number().defined() });
+export type Suggestion = InferType<typeof suggestion>;
+
+export const listSuggestions = endpoint({
+  method: 'GET',
+  path: '/friends/suggestions',
+  summary: 'Friends of my friends, those with most in common first',
+  access: 'member',
+  query: object(pageQuery),
+  reply: pageOf(suggestion),
 });
 
 export const removeFriend = endpoint({

@@ -8,7 +8,7 @@ export const MAX_PLACE_QUERY = 100;
 /** The name of a spot that could not be looked up. */
 export const DROPPED_PIN = 'Dropped pin';
 
-const place = object({
+export const place = object({
   label: string().defined(),
   /** `[lng, lat]` */
   center: tuple([number().defined(), number().defined()]).defined(),
@@ -17,20 +17,26 @@ export type Place = InferType<typeof place>;
 
 const results = object({ results: array(place).defined() });
 
+export const searchQuery = object({
+  q: line(MAX_PLACE_QUERY).default(''),
+  lat: latitude,
+  lng: longitude,
+});
+
 export const searchPlaces = endpoint({
   method: 'GET',
   path: '/geo/search',
   summary: 'Streets, addresses, towns, car parks, fuel stations and named places, nearest first',
   access: 'account',
-  query: object({ q: line(MAX_PLACE_QUERY).default(''), lat: latitude, lng: longitude }),
+  query: searchQuery,
   reply: results,
 });
 
 export const reversePlace = endpoint({
   method: 'GET',
   path: '/geo/reverse',
-  summary: 'The name of a spot; no results where nothing is near',
+  summary: 'The name and time zone of a spot; no results where nothing is near',
   access: 'account',
   query: object(coordinates),
-  reply: results,
+  reply: results.shape({ time_zone: string().defined() }),
 });

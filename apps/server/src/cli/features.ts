@@ -2,13 +2,20 @@ import { accountsFeature } from '../features/accounts/feature.ts';
 import { blocksFeature } from '../features/blocks/feature.ts';
 import type { Context } from '../features/context.ts';
 import type { Feature } from '../features/feature.ts';
+import { feedFeature } from '../features/feed/feature.ts';
 import { friendsFeature } from '../features/friends/feature.ts';
 import { mapConfig, mapFeature } from '../features/map/feature.ts';
+import { meetsFeature } from '../features/meets/feature.ts';
+import { noticesFeature } from '../features/notices/feature.ts';
+import { pingsFeature } from '../features/pings/feature.ts';
 import { placesFeature } from '../features/places/feature.ts';
+import { Places } from '../features/places/places.ts';
 import { presenceFeature } from '../features/presence/feature.ts';
 import { LiveDrivers } from '../features/presence/live-drivers.ts';
 import { profilesFeature } from '../features/profiles/feature.ts';
+import { linksFeature } from '../features/profiles/links.ts';
 import { routesFeature } from '../features/routes/feature.ts';
+import { searchFeature } from '../features/search/feature.ts';
 import { systemFeature } from '../features/system/feature.ts';
 import { zonesFeature } from '../features/zones/feature.ts';
 import { bundledRegion } from '../geo/bundled.ts';
@@ -24,6 +31,7 @@ export async function createFeatures(
   const regions = new Regions(await bundledRegion(console.log), regionsFolder(settings.DATA_DIR));
   await regions.refresh();
   const live = new LiveDrivers(context);
+  const places = new Places(context, regions);
   return [
     { sweep: () => regions.refresh(), stop: () => regions.close() },
     systemFeature(context, () => ({
@@ -36,12 +44,22 @@ export async function createFeatures(
     })),
     accountsFeature(context),
     profilesFeature(context),
+    linksFeature(context, {
+      appleAppId: settings.APPLE_APP_ID,
+      androidPackage: settings.ANDROID_PACKAGE,
+      androidFingerprints: settings.ANDROID_CERT_SHA256?.split(/\s*,\s*/),
+    }),
     friendsFeature(context, live),
     blocksFeature(context),
     zonesFeature(context),
+    pingsFeature(context),
     presenceFeature(context, live),
     mapFeature(regions),
-    placesFeature(context, regions),
+    placesFeature(places),
     routesFeature(context, regions),
+    meetsFeature(context),
+    noticesFeature(context),
+    feedFeature(context),
+    searchFeature(context, places),
   ];
 }

@@ -12,11 +12,13 @@ import { createHttpApp } from '../http/server.ts';
 import { OperatorError } from '../operator-error.ts';
 import { localBus } from '../services/bus.ts';
 import { systemClock, type Clock } from '../services/clock.ts';
+import { expoPushSender } from '../services/expo-push.ts';
 import { folderStore } from '../services/files.ts';
 import { JobQueue, type Job } from '../services/jobs.ts';
 import { Limits } from '../services/limits.ts';
 import { createLog, type Log } from '../services/log.ts';
 import { localInbox, smtpMailer, type Mailer } from '../services/mail.ts';
+import { logPushSender, type PushSender } from '../services/push.ts';
 import { SocketGateway } from '../socket/gateway.ts';
 import { createFeatures } from './features.ts';
 import { publicUrlOf, type Settings } from './settings.ts';
@@ -29,6 +31,7 @@ export interface ServerOptions {
   clock?: Clock;
   log?: Log;
   mailer?: Mailer;
+  push?: PushSender;
 }
 
 export interface RunningServer {
@@ -116,6 +119,9 @@ function createContext(
     jobs: new JobQueue(queueConnection, log),
     limits: new Limits(clock),
     mailer: options.mailer ?? createMailer(settings),
+    push:
+      options.push ??
+      (settings.PUSH === 'expo' ? expoPushSender(settings.EXPO_ACCESS_TOKEN) : logPushSender(log)),
     files: folderStore(join(settings.DATA_DIR, 'files')),
   };
 }

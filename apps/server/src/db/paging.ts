@@ -15,6 +15,16 @@ export interface PageOrder {
   direction: 'asc' | 'desc';
 }
 
+export function byTime(table: string, direction: 'asc' | 'desc', time = 'created_at'): PageOrder {
+  return {
+    keys: [
+      [`${table}.${time}`, 'timestamptz'],
+      [`${table}.id`, 'uuid'],
+    ],
+    direction,
+  };
+}
+
 /** Runs a query one page at a time. The cursor holds the last row's keys, so none is skipped. */
 export async function fetchPage<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,

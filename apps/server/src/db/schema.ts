@@ -1,5 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { FeedTables } from './tables/feed.ts';
+import type { MeetTables } from './tables/meets.ts';
 import type { PresenceTables } from './tables/presence.ts';
 import type { RelationshipTables } from './tables/relationships.ts';
 import type { ReportTables } from './tables/reports.ts';
@@ -12,6 +14,10 @@ export interface Schema
     PresenceTables,
     RelationshipTables,
     ReportTables,
+    FeedTables,
+    MeetTables,
+    PresenceTables,
+    RelationshipTables,
     RequestTables,
     RouteTables {}
 

@@ -7,6 +7,7 @@ import type { JobQueue } from '../services/jobs.ts';
 import type { Limits } from '../services/limits.ts';
 import type { Log } from '../services/log.ts';
 import type { Mailer } from '../services/mail.ts';
+import type { PushSender } from '../services/push.ts';
 
 /** What features run on. `cli/` chooses the implementations. */
 export interface Context {
@@ -18,6 +19,7 @@ export interface Context {
   jobs: JobQueue;
   limits: Limits;
   mailer: Mailer;
+  push: PushSender;
   files: FileStore;
   /** Without a trailing slash. */
   publicUrl: string;

@@ -59,3 +59,13 @@ export function canSeeWhereabouts(viewer: UserId, alias = 'users'): Rule {
     and ${column(alias, 'visibility')} <> 'hidden'
     and ${areFriends(viewer, column(alias, 'id'))})`;
 }
+
+/** Not hidden, and with no history between the two: no request, answered or not, and no parting. */
+export function canBeSuggestedTo(viewer: string): Rule {
+  return sql`(${canSeeDriver(viewer)} and users.visibility <> 'hidden' and users.id not in (
+    select ${viewer}::uuid
+    union all select addressee_id from friendships where requester_id = ${viewer}
+    union all select requester_id from friendships where addressee_id = ${viewer}
+    union all select other_id from former_friends where user_id = ${viewer}
+  ))`;
+}

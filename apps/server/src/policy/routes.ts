@@ -1,12 +1,23 @@
 /** Who may see the `routes` row in scope. Its author must be joined as `users`. */
 import { sql } from 'kysely';
 import { areFriends, canSeeDriver, type Rule, type UserId } from './drivers.ts';
+import { isGuest } from './meets.ts';
 
 /** Also all that someone who is signed out may see. */
 export const isPublicRoute: Rule = sql`routes.visibility = 'public'`;
 
+/** Its author put it on a meet, and was told that the guests would see it. */
+function isOnMeetOf(guest: UserId): Rule {
+  return sql`exists (
+    select from meets
+    where meets.route_id = routes.id and meets.host_id = routes.author_id
+      and meets.status in ('scheduled', 'live') and ${isGuest(guest)}
+  )`;
+}
+
 export function canSeeRoute(viewer: UserId): Rule {
   return sql`(${canSeeDriver(viewer)} and (
     ${isPublicRoute} or routes.author_id = ${viewer} or ${areFriends(viewer, sql.ref('routes.author_id'))}
+    or ${isOnMeetOf(viewer)}
   ))`;
 }

@@ -7,6 +7,8 @@ export interface RouteTables {
     id: Generated<string>;
     author_id: string;
     title: string;
+    /** The title as it is searched. */
+    words: string;
     visibility: 'public' | 'friends';
     stops: JSONColumnType<Stop[]>;
     avoid_motorways: boolean;

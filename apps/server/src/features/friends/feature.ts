@@ -3,6 +3,7 @@ import {
   declineFriendRequest,
   listFriendRequests,
   listFriends,
+  listSuggestions,
   removeFriend,
   sendFriendRequest,
   withdrawFriendRequest,
@@ -19,11 +20,16 @@ import {
   sendRequest,
   withdrawRequest,
 } from './requests.ts';
+import { suggestionsFor } from './suggestions.ts';
 
 export function friendsFeature(context: Context, live: LiveDrivers): Feature {
   return {
     endpoints: [
       handle(listFriends, ({ caller, query }) => friendsOf(context, live, caller.userId, query)),
+
+      handle(listSuggestions, ({ caller, query }) =>
+        suggestionsFor(context.db, caller.userId, query),
+      ),
 
       handle(removeFriend, ({ caller, params, write }) =>
         write(async (tx) => {

@@ -6,6 +6,7 @@ import { cardColumn } from '../../db/user-card.ts';
 import { canSeeDriver, canSeeWhereabouts } from '../../policy/drivers.ts';
 import type { Context } from '../context.ts';
 import type { Sendable } from '../feature.ts';
+import { nameSpots } from '../places/names.ts';
 import type { LiveDrivers } from '../presence/live-drivers.ts';
 import { isOnline } from '../presence/stored.ts';
 
@@ -23,6 +24,11 @@ export async function friendsOf(
     )
     .select([cardColumn, 'lat', 'lng', 'updated_at', 'epoch', isOnline(clock).as('online')])
     .select(sql<boolean>`visibility = 'hidden'`.as('hidden'))
+    .select(
+      sql<boolean>`exists (
+        select from ping_mutes where ping_mutes.user_id = ${viewerId} and muted_id = users.id
+      )`.as('muted'),
+    )
     .where('friends.user_id', '=', viewerId)
     .where(canSeeDriver(viewerId));
   const { items, next } = await fetchPage(friends, page, {
@@ -30,15 +36,22 @@ export async function friendsOf(
     direction: 'asc',
   });
 
+  const rows = items.map(({ card, hidden, muted, epoch, ...stored }) => {
+    // Memory is ahead of the last batch that was saved.
+    const unsaved = epoch === null ? undefined : live.unsavedState(card.id, epoch);
+    const { online, lat, lng, updated_at } = { ...stored, ...unsaved };
+    const known = lat !== null && lng !== null && updated_at !== null;
+    const last_seen = known ? { lat, lng, updated_at } : null;
+    return { ...card, hidden, muted, online: online ?? false, last_seen };
+  });
+
+  const spots = rows.flatMap(({ last_seen }) => last_seen ?? []);
+  const places = (await nameSpots(db, spots)).values();
   return {
     next,
-    items: items.map(({ card, hidden, epoch, ...stored }) => {
-      // Memory is ahead of the last batch that was saved.
-      const unsaved = epoch === null ? undefined : live.unsavedState(card.id, epoch);
-      const { online, lat, lng, updated_at } = { ...stored, ...unsaved };
-      const known = lat !== null && lng !== null && updated_at !== null;
-      const last_seen = known ? { lat, lng, updated_at } : null;
-      return { ...card, hidden, online: online ?? false, last_seen };
-    }),
+    items: rows.map((row) => ({
+      ...row,
+      place_label: (row.last_seen && places.next().value?.label) ?? null,
+    })),
   };
 }

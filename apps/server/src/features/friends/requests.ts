@@ -3,7 +3,7 @@ import type { FriendRequest, RequestState } from '@car-meet-map/contract/friends
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import { DAY, HOUR } from '@car-meet-map/contract/time';
 import { sql, type Updateable } from 'kysely';
-import { fetchPage } from '../../db/paging.ts';
+import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
 import { userCard } from '../../db/user-card.ts';
@@ -12,6 +12,7 @@ import { fromNow } from '../../services/clock.ts';
 import type { Limit } from '../../services/limits.ts';
 import type { Context } from '../context.ts';
 import type { Sendable } from '../feature.ts';
+import { notify } from '../notices/notify.ts';
 import {
   announceFriendship,
   dissolve,
@@ -49,13 +50,7 @@ export function openRequests(
     ])
     .where(isOpenRequestFor(userId))
     .where(canSeeDriver(userId));
-  return fetchPage(requests, page, {
-    keys: [
-      ['friendships.created_at', 'timestamptz'],
-      ['friendships.id', 'uuid'],
-    ],
-    direction: 'desc',
-  });
+  return fetchPage(requests, page, byTime('friendships', 'desc'));
 }
 
 export async function sendRequest(
@@ -90,7 +85,24 @@ export async function sendRequest(
     : tx.db.insertInto('friendships').values(request).returning('id');
   const { id } = await saving.executeTakeFirstOrThrow();
   tellOfChange(context, tx, addresseeId, senderId);
+  await notifyOfRequest(context, tx, senderId, addresseeId);
   return { id, status: 'pending' };
+}
+
+/** Withdrawing a request and sending it again does not buzz again. */
+async function notifyOfRequest(
+  context: Context,
+  tx: Tx,
+  senderId: string,
+  addresseeId: string,
+): Promise<void> {
+  const subject = { type: 'friend_request', actor_id: senderId } as const;
+  const earlier = await tx.db
+    .selectFrom('notices')
+    .select('id')
+    .where((eb) => eb.and({ ...subject, user_id: addresseeId }))
+    .executeTakeFirst();
+  if (!earlier) await notify(context, tx, [addresseeId], subject);
 }
 
 function mayAskAfresh({ clock }: Context, { declined_at }: Friendship): boolean {

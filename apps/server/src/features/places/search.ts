@@ -10,7 +10,6 @@ const MAX_WORDS = 8;
 /** The index measures in degrees, so extra rows are fetched and put in true order here. */
 const CANDIDATES = 80;
 
-const NAMES_A_SPOT_WITHIN_M = 300;
 const MIN_TYPO_LENGTH = 4;
 
 interface Found extends LatLng {
@@ -90,9 +89,4 @@ function findWithTypo(db: Db, text: string, near: LatLng): Promise<Found[]> {
     const unlikeness = sql`round((${text} <<-> words) * 10)`;
     return nearest(tx, near, sql`words is not null and ${text} <% words`, unlikeness);
   });
-}
-
-export async function nameSpot(db: Db, spot: LatLng): Promise<Place[]> {
-  const [closest] = await nearest(db, spot, sql`true`);
-  return closest && metresBetween(closest, spot) <= NAMES_A_SPOT_WITHIN_M ? [toPlace(closest)] : [];
 }

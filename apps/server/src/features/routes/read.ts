@@ -2,7 +2,7 @@ import { notFound } from '@car-meet-map/contract/errors';
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import type { Route, RouteScope, RouteSummary } from '@car-meet-map/contract/routes';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage } from '../../db/paging.ts';
+import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
 import type { Rule } from '../../policy/drivers.ts';
@@ -58,11 +58,9 @@ export function routesIn(
     friends: sql`author_id in (select friend_id from friends where user_id = ${viewerId})`,
     mine: sql`author_id = ${viewerId}`,
   };
-  return fetchPage(routesWhere(db, canSeeRoute(viewerId)).where(scopes[scope]), page, {
-    keys: [
-      ['routes.created_at', 'timestamptz'],
-      ['routes.id', 'uuid'],
-    ],
-    direction: 'desc',
-  });
+  return fetchPage(
+    routesWhere(db, canSeeRoute(viewerId)).where(scopes[scope]),
+    page,
+    byTime('routes', 'desc'),
+  );
 }

@@ -2,16 +2,8 @@ import type { RouteSummary } from '@car-meet-map/contract/routes';
 import { isPublicRoute } from '../../policy/routes.ts';
 import type { Context } from '../context.ts';
 import type { Download, Sendable } from '../feature.ts';
-import { markup } from '../markup.ts';
+import { sharePage } from '../share-page.ts';
 import { routesWhere } from './read.ts';
-
-const STYLE = markup`
-  body { margin: 0; min-height: 100dvh; display: grid; place-content: center; padding: 0 24px;
-    background: #0B0E13; color: #F2F5F9; font: 18px/1.4 system-ui, sans-serif }
-  h1 { margin: 0; font-size: 34px; line-height: 1.15; overflow-wrap: anywhere }
-  p { color: #9AA6B6 }
-  a { padding: 15px 28px; border-radius: 15px; background: #FFC53D; color: #14110A;
-    font-weight: 600; text-align: center; text-decoration: none }`;
 
 function describe({ author, distance_m, rating }: Sendable<RouteSummary>): string {
   return [
@@ -26,24 +18,10 @@ export async function routePage({ db, publicUrl }: Context, routeId: string): Pr
   const route = await routesWhere(db, isPublicRoute)
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
-  const title = route?.title ?? 'A cruise route';
-  const description = route
-    ? describe(route)
-    : 'Sign in to see this route, if it is shared with you.';
-  const page = markup`<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${title} · Car Meet Map</title>
-<meta property="og:site_name" content="Car Meet Map">
-<meta property="og:title" content="${title}">
-<meta property="og:description" content="${description}">
-<meta property="og:url" content="${publicUrl}/r/${routeId}">
-<style>${STYLE}</style>
-<h1>${title}</h1>
-<p>${description}</p>
-<a href="/app/r/${routeId}">Open in Car Meet Map</a>
-</html>`;
-  const headers = { 'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'" };
-  return { body: page.text, status: route ? 200 : 404, headers };
+  return sharePage(publicUrl, {
+    path: `/r/${routeId}`,
+    found: route !== undefined,
+    title: route?.title ?? 'A cruise route',
+    description: route ? describe(route) : 'Sign in to see this route, if it is shared with you.',
+  });
 }

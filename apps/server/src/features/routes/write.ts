@@ -11,12 +11,14 @@ import {
   type Route,
 } from '@car-meet-map/contract/routes';
 import type { Insertable, Updateable } from 'kysely';
+import { wordsOf } from '../../db/conditions.ts';
 import type { Schema } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
 import { joinLegs } from '../../geo/routing/plan.ts';
 import { isUnroutable, type Planner } from '../../geo/routing/planner.ts';
 import type { Context } from '../context.ts';
 import { handle, type EndpointHandler, type Sendable } from '../feature.ts';
+import { recordActivity } from '../feed/record.ts';
 import { readRoute } from './read.ts';
 
 type PlanColumns = Pick<Insertable<Schema['routes']>, keyof Plan | keyof PlanInput>;
@@ -40,10 +42,9 @@ const courseOf = ({ stops, avoid_motorways }: PlanInput): unknown => [
   stops.map(({ lat, lng, heading }) => [lat, lng, heading]),
 ];
 
-export function routeWriteEndpoints(
-  { db, clock, log }: Context,
-  planner: Planner,
-): EndpointHandler[] {
+export function routeWriteEndpoints(context: Context, planner: Planner): EndpointHandler[] {
+  const { db, clock, log } = context;
+
   /** A route that cannot be planned is still saved, with no invented path. */
   async function planIfPossible(input: PlanInput): Promise<PlanColumns> {
     try {
@@ -74,6 +75,7 @@ export function routeWriteEndpoints(
       const row = {
         ...body,
         ...(await planIfPossible(body)),
+        words: wordsOf(body.title),
         author_id: userId,
         created_at: clock.now(),
       };
@@ -83,6 +85,7 @@ export function routeWriteEndpoints(
           .values(row)
           .returning('id')
           .executeTakeFirstOrThrow();
+        await recordActivity(context, tx, { kind: 'route_posted', actor_id: userId, route_id: id });
         return readRoute(tx.db, userId, id);
       });
     }),
@@ -99,7 +102,9 @@ export function routeWriteEndpoints(
       const planned = isDeepStrictEqual(courseOf(input), courseOf(route))
         ? body.stops && columnsOf(input, route.path ? (route as Plan) : undefined)
         : await planIfPossible(input);
-      return write((tx) => change(tx, route, { title, visibility, ...planned }));
+      return write((tx) =>
+        change(tx, route, { title, words: wordsOf(title), visibility, ...planned }),
+      );
     }),
 
     handle(replanRoute, async ({ caller, params, write }) => {

@@ -1,0 +1,48 @@
+/** SQL for the questions that several features ask: what is near, and what matches typed words. */
+import {
+  boxAround,
+  METRES_PER_DEGREE,
+  type BBox,
+  type LatLng,
+} from '@car-meet-map/contract/geometry';
+import { sql, type RawBuilder } from 'kysely';
+import { searchWords } from '../geo/search-words.ts';
+
+const MAX_WORDS = 8;
+
+/** A `point` of longitude and latitude. */
+type Spot = RawBuilder<unknown>;
+
+export function isInBox(spot: Spot, [west, south, east, north]: BBox): RawBuilder<boolean> {
+  const between = (from: number, to: number): RawBuilder<boolean> =>
+    sql`${spot} <@ box(point(${from}, ${south}), point(${to}, ${north}))`;
+  return west <= east
+    ? between(west, east)
+    : sql`(${between(west, 180)} or ${between(-180, east)})`;
+}
+
+export function metresFrom(spot: Spot, { lat, lng }: LatLng): RawBuilder<number> {
+  return sql`(${2 * METRES_PER_DEGREE} * asind(least(1, sqrt(
+    sind(((${spot})[1] - ${lat}) / 2) ^ 2
+    + cosd((${spot})[1]) * cosd(${lat}) * sind(((${spot})[0] - ${lng}) / 2) ^ 2
+  ))))`;
+}
+
+export function isWithin(spot: Spot, centre: LatLng, metres: number): RawBuilder<boolean> {
+  const box = boxAround(centre, metres);
+  return sql`(${isInBox(spot, box)} and ${metresFrom(spot, centre)} <= ${metres})`;
+}
+
+/** The value for a `words` column. */
+export function wordsOf(text: string): string {
+  return searchWords(text).join(' ');
+}
+
+/** Whether each typed word begins one of `words`. With nothing typed, nothing matches. */
+export function matchesTyped(words: RawBuilder<unknown>, typed: string): RawBuilder<boolean> {
+  const beginnings = searchWords(typed)
+    .slice(0, MAX_WORDS)
+    .map((word) => `'${word}':*`);
+  if (beginnings.length === 0) return sql`false`;
+  return sql`word_vector(${words}) @@ ${beginnings.join(' & ')}::tsquery`;
+}

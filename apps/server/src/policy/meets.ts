@@ -1,0 +1,42 @@
+/** Who may see the `meets` row in scope, and who is in it. */
+import { sql } from 'kysely';
+import { areFriends, canSeeDriver, type Rule, type UserId } from './drivers.ts';
+
+/** Also all that someone who is signed out may see. */
+export const isPublicMeet: Rule = sql`not meets.is_private`;
+
+function isListedIn(table: 'rsvps' | 'meet_access' | 'removed_guests', user: UserId): Rule {
+  return sql`exists (
+    select from ${sql.table(table)} as entry
+    where entry.meet_id = meets.id and entry.user_id = ${user}
+  )`;
+}
+
+/** Whether the host has neither removed nor blocked them. Only then does the code let them in. */
+export function isWelcomeAtMeet(user: UserId): Rule {
+  return sql`(not ${isListedIn('removed_guests', user)} and (meets.host_id is null or exists (
+    select from users as host where host.id = meets.host_id and ${canSeeDriver(user, 'host')}
+  )))`;
+}
+
+/** Friendship grants nothing here. */
+export function canSeeMeet(viewer: UserId): Rule {
+  return sql`(${isWelcomeAtMeet(viewer)} and (
+    ${isPublicMeet}
+    or meets.host_id is not distinct from ${viewer}
+    or ${isListedIn('meet_access', viewer)}
+  ))`;
+}
+
+export function isGuest(user: UserId): Rule {
+  return sql`(${canSeeMeet(user)}
+    and (${isListedIn('rsvps', user)} or ${isListedIn('meet_access', user)}))`;
+}
+
+/** Whether a guest, joined as `users`, may be named to someone who can see the meet. */
+export function canNameGuest(viewer: UserId): Rule {
+  return sql`(${canSeeDriver(viewer)} and (
+    ${viewer} in (users.id, meets.host_id)
+    or (users.visibility <> 'hidden' and ${areFriends(viewer, sql.ref('users.id'))})
+  ))`;
+}
