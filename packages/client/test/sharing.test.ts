@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { destination } from '@car-meet-map/contract/geometry';
+import { endOf } from '../src/live-duration.ts';
 import { LocationTracker } from '../src/location-tracker.ts';
 import { Sharing } from '../src/sharing.ts';
 
@@ -27,7 +28,7 @@ function createPhone(t) {
   };
   new LocationTracker(watch, ({ signal, fix }) => {
     Object.assign(phone, { signal, fix });
-    sharing.setPosition(signal === 'good' ? fix : undefined);
+    sharing.setPosition(signal === 'good' ? fix : undefined, phone.zones);
   }).start();
 
   return Object.assign(phone, {
@@ -133,4 +134,42 @@ test('leaving the app, or going live elsewhere, ends sharing until the next tap'
   phone.sharing.start();
   phone.hear({ event: 'REPLACED' });
   assert.deepEqual(phone.states, ['live', 'interrupted', 'live', 'off']);
+});
+
+test('in a zone the pin is taken down once, and only heartbeats are sent', (t) => {
+  const phone = createPhone(t);
+  phone.zones = [{ ...HERE, radius_m: 400 }];
+  phone.gps(north(401));
+  phone.sharing.start();
+  for (const metres of [399, 200, 0, 399, 401]) {
+    phone.wait(10);
+    phone.gps(north(metres));
+  }
+  assert.deepEqual(phone.times('position'), [0, 50]);
+  assert.deepEqual([phone.times('conceal'), phone.times('heartbeat')], [[10], [40]]);
+});
+
+test('sharing ends on time, also with no signal, and a reconnect does not revive it', (t) => {
+  const phone = createPhone(t);
+  phone.gps(HERE);
+  phone.sharing.setEnd(Date.now() + 45_000);
+  phone.sharing.start();
+  phone.connected = false;
+  phone.wait(44.9);
+  assert.deepEqual(phone.states, ['live']);
+  phone.wait(0.1);
+  phone.connected = true;
+  phone.ready();
+  phone.gps(north(100));
+  assert.deepEqual(phone.states, ['live', 'off']);
+  assert.deepEqual([phone.times('live'), phone.times('position')], [[0], [0]]);
+});
+
+test("midnight is the phone's next one, also on the day that the clocks change", () => {
+  process.env.TZ = 'America/Los_Angeles';
+  const end = (duration, time) => new Date(endOf(duration, Date.parse(time))).toISOString();
+  assert.equal(end('midnight', '2027-03-14T00:30-08:00'), '2027-03-15T07:00:00.000Z');
+  assert.equal(end('midnight', '2027-03-13T23:59-08:00'), '2027-03-14T08:00:00.000Z');
+  assert.equal(end('hour', '2027-03-14T01:30-08:00'), '2027-03-14T10:30:00.000Z');
+  assert.equal(endOf('open', 0), Infinity);
 });

@@ -12,6 +12,7 @@ import { LocateIcon } from '../../ui/icons';
 import { Screen } from '../../ui/Screen';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
+import { AgeAndTerms } from '../privacy/legal';
 import { AvatarEditor } from '../profile/AvatarEditor';
 import { useVehicleForm, VehicleFields } from '../profile/VehicleFields';
 import { VisibilityChoice } from '../profile/VisibilityChoice';
@@ -53,6 +54,7 @@ function IdentityStep({ progress, onDone }: StepProps): ReactNode {
       action={progress}
       footer={
         <>
+          <AgeAndTerms />
           <WriteFailure failure={saving.failure} />
           <Button kind="primary" label="Continue" busy={saving.busy} onPress={submit} />
         </>

@@ -14,6 +14,7 @@ import { FriendButton } from '../friends/FriendButton';
 import { useDistanceTo } from '../presence/presence-context';
 import { BuildCard } from '../profile/BuildCard';
 import { ContactLine, DriverHeader } from '../profile/DriverSummary';
+import { DriverMenu } from '../safety/DriverMenu';
 import { useLiveMap } from './live-map-context';
 
 /** The position comes only from the live pin, so it leaves the sheet when the pin goes. */
@@ -38,6 +39,7 @@ export function DriverSheet({ userId, onClose }: { userId: string; onClose(): vo
         >
           {driver && <DriverHeader driver={driver} online={!!pin} facts={facts} />}
         </Touchable>
+        {driver && <DriverMenu plain driver={{ ...driver, id: userId }} onBlocked={onClose} />}
         <IconButton plain icon={CloseIcon} label="Close" onPress={onClose} />
       </Row>
       <Loaded query={query}>

@@ -5,6 +5,7 @@ import { useServerConfig } from '../../session/queries';
 import { Banner } from '../../ui/Banner';
 import { DemoIcon, NoLocationIcon } from '../../ui/icons';
 import { usePresence, usePresenceState } from '../presence/presence-context';
+import { ZoneOffer } from '../privacy/ZoneOffer';
 
 export function MapNotices({ onDropPin }: { onDropPin(): void }): ReactNode {
   const presence = usePresence();
@@ -14,6 +15,7 @@ export function MapNotices({ onDropPin }: { onDropPin(): void }): ReactNode {
   return (
     <>
       <ConnectionBanner />
+      <ZoneOffer />
       {denied && !dropped && (
         <Banner
           icon={NoLocationIcon}

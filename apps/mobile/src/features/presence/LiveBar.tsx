@@ -6,10 +6,12 @@ import { useMe } from '../../session/queries';
 import { Button } from '../../ui/Button';
 import { Dot } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
+import { joinFacts } from '../../ui/format';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { themedStyles, TOUCH, useTheme } from '../../ui/theme';
 import { MyVisibility } from '../profile/VisibilityChoice';
+import { DurationChoice } from './DurationChoice';
 import type { PresenceState } from './presence';
 import { usePresence, usePresenceState } from './presence-context';
 
@@ -33,27 +35,40 @@ const SIGNAL: Record<PresenceState['signal'], string> = {
   off: 'Live · No GPS',
 };
 
+const clockTime = (time: number): string =>
+  new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+
 function describe(
-  { sharing, signal }: Pick<PresenceState, 'sharing' | 'signal'>,
+  {
+    sharing,
+    signal,
+    inZone,
+    endsAt,
+  }: Pick<PresenceState, 'sharing' | 'signal' | 'inZone' | 'endsAt'>,
   visibility: Visibility,
   connected: boolean,
 ): [title: string, detail: string] {
   if (sharing === 'off') return ["You're offline", AUDIENCE_TO_BE[visibility]];
   if (sharing === 'interrupted') return ['Sharing stopped', AUDIENCE_TO_BE[visibility]];
   if (!connected) return ['Sharing paused', 'Resumes with signal'];
-  return [visibility === 'hidden' ? "You're hidden" : SIGNAL[signal], AUDIENCE[visibility]];
+  if (visibility === 'hidden') return ["You're hidden", AUDIENCE.hidden];
+  if (inZone) return ['In a privacy zone', 'Nobody sees your pin'];
+  const until = Number.isFinite(endsAt) && `until ${clockTime(endsAt)}`;
+  return [SIGNAL[signal], joinFacts(AUDIENCE[visibility], until)];
 }
 
 /** Always says whether I am live and who can see me. */
 export function LiveBar({ onGoLive }: { onGoLive(): void }): ReactNode {
   const [presence, theme, styles] = [usePresence(), useTheme(), useStyles()];
-  const state = usePresenceState(useShallow(({ sharing, signal }) => ({ sharing, signal })));
+  const state = usePresenceState(
+    useShallow(({ sharing, signal, inZone, endsAt }) => ({ sharing, signal, inZone, endsAt })),
+  );
   const { visibility } = useMe();
   const connected = useSocketStatus() === 'ready';
   const [choosing, setChoosing] = useState(false);
 
   const live = state.sharing === 'live';
-  const shown = live && connected && visibility !== 'hidden';
+  const shown = live && connected && visibility !== 'hidden' && !state.inZone;
   const [title, detail] = describe(state, visibility, connected);
   return (
     <Row gap={0} style={[styles.bar, shown && { borderColor: theme.live }]}>
@@ -89,6 +104,7 @@ export function LiveBar({ onGoLive }: { onGoLive(): void }): ReactNode {
       {choosing && (
         <Dialog title="Who can see you?" closeLabel="Done" onClose={() => setChoosing(false)}>
           <MyVisibility />
+          <DurationChoice />
         </Dialog>
       )}
     </Row>

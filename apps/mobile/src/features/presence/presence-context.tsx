@@ -13,9 +13,9 @@ const PresenceContext = createContext<Presence | null>(null);
 export function PresenceProvider({ children }: { children: ReactNode }): ReactNode {
   const { socket } = useAccount();
   const [presence] = useState(() => new Presence(socket));
-  const hidden = useMe().visibility === 'hidden';
+  const { visibility, zones } = useMe();
   useEffect(() => presence.run(), [presence]);
-  useEffect(() => presence.setHidden(hidden), [presence, hidden]);
+  useEffect(() => presence.setPrivacy({ visibility, zones }), [presence, visibility, zones]);
   return <PresenceContext value={presence}>{children}</PresenceContext>;
 }
 

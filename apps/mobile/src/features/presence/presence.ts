@@ -1,7 +1,10 @@
+import { endOf, LIVE_DURATIONS, type LiveDuration } from '@car-meet-map/client/live-duration';
 import { LocationTracker, type Whereabouts } from '@car-meet-map/client/location-tracker';
 import { Sharing, type SharingState } from '@car-meet-map/client/sharing';
 import type { LiveSocket } from '@car-meet-map/client/socket';
 import type { LatLng } from '@car-meet-map/contract/geometry';
+import type { Me } from '@car-meet-map/contract/users';
+import { isInAnyZone } from '@car-meet-map/contract/zones';
 import { createStore } from 'zustand';
 import { onForegroundChange } from '../../platform/foreground';
 import {
@@ -10,10 +13,19 @@ import {
   watchLocation,
 } from '../../platform/location';
 import type { LocationPermission } from '../../platform/location-types';
+import { readStored, store } from '../../platform/storage';
+
+const DURATION = 'live-duration';
+
+type Privacy = Pick<Me, 'visibility' | 'zones'>;
 
 export interface PresenceState extends Whereabouts {
   permission: LocationPermission;
   sharing: SharingState;
+  duration: LiveDuration;
+  /** When the latest stretch of sharing ends by itself. */
+  endsAt: number;
+  inZone: boolean;
   /** In the demo, a place that stands in for the phone's own. */
   droppedPin?: LatLng;
 }
@@ -24,13 +36,16 @@ export class Presence {
     signal: 'off',
     permission: 'undetermined',
     sharing: 'off',
+    duration: LIVE_DURATIONS.find((each) => each === readStored(DURATION)) ?? 'open',
+    endsAt: 0,
+    inZone: false,
   }));
   readonly #sharing: Sharing;
   readonly #tracker = new LocationTracker(watchLocation, ({ signal, fix }) => {
     this.state.setState({ signal, fix });
     this.#offerPosition();
   });
-  #hidden = true;
+  #privacy: Privacy = { visibility: 'hidden', zones: [] };
   #inForeground = false;
 
   constructor(socket: LiveSocket) {
@@ -47,9 +62,9 @@ export class Presence {
     };
   }
 
-  /** The server would discard a hidden driver's positions, but they need not leave the phone. */
-  setHidden(hidden: boolean): void {
-    this.#hidden = hidden;
+  /** The server would discard positions that are hidden or in a zone, but they need not be sent. */
+  setPrivacy(privacy: Privacy): void {
+    this.#privacy = privacy;
     this.#offerPosition();
   }
 
@@ -61,8 +76,19 @@ export class Presence {
     return this.state.getState().permission === 'granted';
   }
 
+  /** Resuming keeps the end that was set, unless that has passed. */
   goLive(): void {
+    const { sharing, endsAt } = this.state.getState();
+    if (sharing === 'off' || endsAt <= Date.now()) this.#startCountdown();
     if (this.#inForeground) this.#sharing.start();
+  }
+
+  /** Counts from now if I am live, and is remembered for the next time. */
+  chooseDuration(duration: LiveDuration): void {
+    const { sharing } = this.state.getState();
+    this.state.setState({ duration, endsAt: 0 });
+    void store(DURATION, duration);
+    if (sharing === 'live') this.#startCountdown();
   }
 
   goOffline(): void {
@@ -74,6 +100,12 @@ export class Presence {
     if (!droppedPin) this.goOffline();
     this.state.setState({ droppedPin });
     this.#track();
+  }
+
+  #startCountdown(): void {
+    const endsAt = endOf(this.state.getState().duration, Date.now());
+    this.state.setState({ endsAt });
+    this.#sharing.setEnd(endsAt);
   }
 
   #setForeground(inForeground: boolean): void {
@@ -99,7 +131,10 @@ export class Presence {
 
   #offerPosition(): void {
     const { signal, fix } = this.state.getState();
+    const { visibility, zones } = this.#privacy;
+    this.state.setState({ inZone: fix !== undefined && isInAnyZone(zones, fix) });
+    const sendable = signal === 'good' && fix && visibility !== 'hidden';
     // A copy counts as news, so a parked driver who stops hiding is sent again.
-    this.#sharing.setPosition(signal === 'good' && fix && !this.#hidden ? { ...fix } : undefined);
+    this.#sharing.setPosition(sendable ? { ...fix } : undefined, zones);
   }
 }

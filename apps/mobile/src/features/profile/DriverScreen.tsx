@@ -8,6 +8,7 @@ import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { FriendButton } from '../friends/FriendButton';
+import { DriverMenu } from '../safety/DriverMenu';
 import { BuildCard, nameOf } from './BuildCard';
 import { ContactLine, DriverHeader } from './DriverSummary';
 
@@ -17,6 +18,10 @@ export function DriverScreen(): ReactNode {
   return (
     <Screen
       onBack={goBack}
+      action={
+        query.data &&
+        query.data.relationship !== 'self' && <DriverMenu driver={query.data} onBlocked={goBack} />
+      }
       footer={query.data && <FriendButton kind="primary" profile={query.data} />}
     >
       <Loaded query={query}>

@@ -9,15 +9,19 @@ import { useMe, useRead } from '../../session/queries';
 import { chooseUnits, useUnits } from '../../session/units';
 import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
-import { Chip, Tag } from '../../ui/Chip';
+import { Tag } from '../../ui/Chip';
+import { ChipChoice } from '../../ui/ChipChoice';
 import { Field, submitter, VERBATIM } from '../../ui/Field';
-import { ChevronIcon, PlusIcon } from '../../ui/icons';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { ChevronIcon, PlusIcon, ShieldIcon } from '../../ui/icons';
+import { Touchable } from '../../ui/layout';
 import { LeaveGuard } from '../../ui/LeaveGuard';
+import { LinkRow } from '../../ui/LinkRow';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { DeleteAccountButton } from '../privacy/account-data';
 import { AvatarEditor } from './AvatarEditor';
 import { BuildCard, nameOf } from './BuildCard';
 import { SignOutButton } from './SignOutButton';
@@ -70,24 +74,22 @@ export function MyProfileScreen(): ReactNode {
       <Section title="Who sees my pin when I'm live">
         <MyVisibility />
       </Section>
+      <LinkRow
+        icon={ShieldIcon}
+        title="Privacy and safety"
+        detail="Zones, blocked drivers and your data"
+        onPress={() => router.push('/privacy')}
+      />
       <Section title="Distances">
         <UnitsChoice />
       </Section>
       <Section title="Account">
         <Text tone="quiet">{`Signed in as ${me.email}`}</Text>
         <SignOutButton />
+        <DeleteAccountButton />
       </Section>
       <LeaveGuard unsaved={isDirty} />
     </Screen>
-  );
-}
-
-function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <Column gap={8} style={{ marginTop: 6 }}>
-      <Text variant="section">{title}</Text>
-      {children}
-    </Column>
   );
 }
 
@@ -129,21 +131,15 @@ function MyGarage(): ReactNode {
 }
 
 function UnitsChoice(): ReactNode {
-  const units = useUnits();
   return (
-    <Row role="radiogroup" aria-label="Distances" gap={8}>
-      <Chip
-        role="radio"
-        label="Kilometres"
-        selected={units === 'metric'}
-        onPress={() => chooseUnits('metric')}
-      />
-      <Chip
-        role="radio"
-        label="Miles"
-        selected={units === 'imperial'}
-        onPress={() => chooseUnits('imperial')}
-      />
-    </Row>
+    <ChipChoice
+      label="Distances"
+      options={[
+        ['metric', 'Kilometres'],
+        ['imperial', 'Miles'],
+      ]}
+      value={useUnits()}
+      onChange={chooseUnits}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, themedStyles, useTheme } from '../../ui/theme';
 
 const OPTIONS: [Visibility, Icon, label: string, meaning: string][] = [
-  ['everyone', GlobeIcon, 'Everyone', 'Any driver sees your pin, garage and contact line.'],
+  ['everyone', GlobeIcon, 'Everyone', 'Any driver sees your pin and garage.'],
   ['friends', FriendsIcon, 'Friends only', 'Only friends you have accepted see them.'],
   ['hidden', HiddenIcon, 'Hidden', 'No pin, and no position is kept.'],
 ];

@@ -34,6 +34,7 @@ import { Screen } from '../../ui/Screen';
 import { ErrorText, Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { PlaceSearch } from '../places/PlaceSearch';
+import { useZoneWarning } from '../privacy/zone-warning';
 import { useDraftStops } from './draft-stops';
 import { PlanSummary, useChartPointer } from './PlanSummary';
 import { RouteMap } from './RouteMap';
@@ -88,11 +89,14 @@ function Builder({ route }: { route?: Route }): ReactNode {
   };
   const [creating, updating] = [useWrite(createRoute, options), useWrite(updateRoute, options)];
   const { busy, failure } = route ? updating : creating;
+  const zoneWarning = useZoneWarning('route');
   const submit = submitter(form, (chosen) => {
     if (!plannable) return;
     const body = { ...chosen, stops };
-    if (route) updating.send({ params: { routeId: route.id }, body });
-    else creating.send({ body });
+    zoneWarning.check(stops, () => {
+      if (route) updating.send({ params: { routeId: route.id }, body });
+      else creating.send({ body });
+    });
   });
 
   function save(): void {
@@ -207,6 +211,7 @@ function Builder({ route }: { route?: Route }): ReactNode {
           />
         </Row>
       </Animated.ScrollView>
+      {zoneWarning.dialog}
       <LeaveGuard
         unsaved={undo !== undefined || form.formState.isDirty}
         finished={savedId !== undefined}

@@ -11,6 +11,7 @@ import { Dialog } from '../../ui/Dialog';
 import { MoreIcon, ShareIcon } from '../../ui/icons';
 import { goBack } from '../../ui/navigation';
 import { Text } from '../../ui/Text';
+import { openReport } from '../safety/report';
 
 const fileNameOf = (title: string): string =>
   `${
@@ -67,6 +68,12 @@ export function RouteActions({ route, mine }: { route: Route; mine: boolean }): 
             onPress={() => exporting.send(input)}
           />
           <WriteFailure failure={exporting.failure} />
+          {!mine && (
+            <Button
+              label="Report this route"
+              onPress={() => (close(), openReport('route', route.id))}
+            />
+          )}
           {mine && <Button kind="danger" label="Delete route" onPress={() => setOpen('delete')} />}
         </Dialog>
       )}

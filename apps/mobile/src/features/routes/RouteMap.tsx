@@ -55,8 +55,9 @@ export function RouteMap({ stops, path, dot, highlighted, fitKey, ...events }: P
   }, [markers, art, stops, dot, highlighted]);
 
   const fit = useEffectEvent(() => {
-    if (!stops[0]) return;
-    const [west, south, east, north] = boxAround(stops[0], SMALLEST_VIEW_M);
+    const start = stops[0] ?? (path?.coordinates[0] && fromPosition(path.coordinates[0]));
+    if (!start) return;
+    const [west, south, east, north] = boxAround(start, SMALLEST_VIEW_M);
     const corners = [[west, south], [east, north], ...(path?.coordinates ?? [])].map(fromPosition);
     ref.current?.fit(boundsOf([...stops, ...corners]));
   });
