@@ -13,7 +13,7 @@ const project = (platform) => {
     transformIgnorePatterns: [
       preset.transformIgnorePatterns[0].replace(
         '(?!(',
-        '(?!(@rnmapbox|@gorhom|lucide-|supercluster|kdbush|',
+        '(?!(@rnmapbox|@gorhom|lucide-|supercluster|kdbush|d3-|',
       ),
       ...preset.transformIgnorePatterns.slice(1),
     ],

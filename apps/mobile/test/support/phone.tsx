@@ -1,3 +1,5 @@
+import { globSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { renderRouter } from 'expo-router/testing-library';
@@ -5,6 +7,10 @@ import { AppState } from 'react-native';
 import { keepToken, useToken } from '../../src/session/sign-in';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The router would load each screen as it renders. With an empty transform cache that outlasts a
+// wait, and an import that throws looks like a screen that never appears.
+for (const file of globSync('src/app/**/*.tsx')) require(resolve(file));
 
 const native = (type) => screen.container.queryAll((node) => node.type === type);
 
