@@ -8,6 +8,7 @@ import { listFriends, sendFriendRequest } from '@car-meet-map/contract/friends';
 import { metresBetween } from '@car-meet-map/contract/geometry';
 import { listLiveMeets, listMeetsTonight } from '@car-meet-map/contract/meets';
 import { listPings, sendPing } from '@car-meet-map/contract/pings';
+import { listRoutes } from '@car-meet-map/contract/routes';
 import { updateMe } from '@car-meet-map/contract/users';
 import { BUNDLED } from '../src/geo/bundled.ts';
 import { readRoads } from '../src/geo/roads.ts';
@@ -28,7 +29,7 @@ const isOn = ({ points }, place) =>
         metresBetween(points[n - 1], to) + 2,
   );
 
-test('simulated drivers follow the roads and accept requests, and `serve` has none', async () => {
+test('simulated drivers follow the roads, accept requests and rate routes, and `serve` has none', async () => {
   const demo = runCommand([], env);
   const url = await demo.ready();
   const email = 'newcomer@example.com';
@@ -63,6 +64,13 @@ test('simulated drivers follow the roads and accept requests, and `serve` has no
     const kinds = new Set((await api.call(listFeed)).items.map(({ kind }) => kind));
     assert.ok(kinds.has('friend_online') && kinds.has('route_posted'));
   }, 60_000);
+  await eventually(async () => {
+    const { items } = await api.call(listRoutes, { query: { scope: 'community' } });
+    assert.equal(items.length, 4);
+    for (const { title, distance_m, rating } of items) {
+      assert.ok(distance_m > 1000 && rating.count >= 9 && rating.average >= 3, title);
+    }
+  });
   socket.close();
   assert.equal(await demo.stop(), 0);
   assert.doesNotMatch(demo.output(), /stumbled/);

@@ -2,10 +2,11 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { searchPlaces } from '@car-meet-map/contract/places';
+import { fromPosition } from '@car-meet-map/contract/paths';
+import { reversePlace, searchPlaces } from '@car-meet-map/contract/places';
 import { planRoute } from '@car-meet-map/contract/routes';
 import { runCommand } from '../support/command.ts';
-import { eventually } from '../support/expect.ts';
+import { eventually, refused } from '../support/expect.ts';
 import { recordAndImport } from '../support/gpx.ts';
 import { startTestServer } from '../support/server.ts';
 
@@ -53,6 +54,19 @@ for (const [name, from, to, metres] of [
   });
 }
 
+test('the profile goes through the Envalira tunnel, not over the mountain', async () => {
+  const start = at(42.5575, 1.688);
+  const assertPeak = async (end, metres) => {
+    const peak = Math.max(...(await plan(start, end)).elevation_m);
+    assert.ok(Math.abs(peak - metres) < 25, `It peaks at ${peak} m.`);
+  };
+  // In this extract the tunnel ends at its east portal, and only the pass leads on to the border.
+  await assertPeak(at(42.546786, 1.733155), 2050);
+  await assertPeak(at(42.548691, 1.732613), 2408);
+  // France is left out, so this point is 906 m from the last road.
+  assert.match((await refused(plan(start, at(42.553, 1.742)), 422)).message, /^Stop 2 /);
+});
+
 test('a chart crosses voids and tile edges without a hole, and none is made up', async () => {
   const lowest = async (...stops) => Math.min(...(await plan(...stops)).elevation_m);
   assert.ok((await lowest(at(42.4637, 1.4913), at(42.6235, 1.5365))) > 800);
@@ -77,5 +91,23 @@ test('recorded drives in the mountains and the city are followed', async () => {
       share >= 0.95 && lengthRatio < 1.15,
       `seed ${seed}: ${share} followed, ${lengthRatio} as long`,
     );
+  }
+});
+
+test('house numbers, car parks, fuel and towns are found', async () => {
+  const [baltimore, bayreuth] = [at(39.29, -76.6), at(49.99, 11.55)];
+  for (const [typed, near, label] of [
+    ['625 south president st', baltimore, /^625 South President Street, Baltimore$/],
+    ['Fohrenweg 4', bayreuth, /^Föhrenweg 4, Bindlach$/],
+    ['parking', baltimore, /(park|garage|lot).*, Baltimore$/i],
+    ['gas station', bayreuth, /, \p{Lu}/u],
+    ['car park bindlach', bayreuth, /^Car park, Bindlach$/],
+    ['bindlach', bayreuth, /^Bindlach$/],
+    ['bindlah', bayreuth, /Bindlach/],
+  ]) {
+    const [first] = await search(typed, near);
+    assert.match(first?.label ?? '', label, typed);
+    const { results } = await user.call(reversePlace, { query: fromPosition(first.center) });
+    assert.deepEqual(results[0].center, first.center);
   }
 });

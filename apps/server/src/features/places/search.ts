@@ -45,6 +45,7 @@ async function nearest(
   );
 }
 
+const labelWords = ({ label }: Found): string => searchWords(label).join(' ');
 const toPlace = ({ label, lat, lng }: Found): Place => ({ label, center: [lng, lat] });
 
 export async function findPlaces(db: Db, query: string, near: LatLng): Promise<Place[]> {
@@ -64,7 +65,8 @@ export async function findPlaces(db: Db, query: string, near: LatLng): Promise<P
       matching(words.map((word) => (/^\d+$/.test(word) && words.length > 1 ? word : `${word}:*`))),
     ),
   ]);
-  let found = [...named, ...begun];
+  // A car park has extra words, so only its label shows that it is exactly what was typed.
+  let found = [...named, ...begun.filter((place) => labelWords(place) === text), ...begun];
   if (found.length === 0 && text.length >= MIN_TYPO_LENGTH)
     found = await findWithTypo(db, text, near);
 
@@ -79,7 +81,7 @@ export async function findPlaces(db: Db, query: string, near: LatLng): Promise<P
 }
 
 function isSamePlace(place: Found, other: Found): boolean {
-  const hasExtraWords = place.words !== searchWords(place.label).join(' ');
+  const hasExtraWords = place.words !== labelWords(place);
   return !hasExtraWords || metresBetween(place, other) < 100;
 }
 

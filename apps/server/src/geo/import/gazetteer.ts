@@ -36,6 +36,13 @@ const NAMED_KINDS = [
 /** A street is stored as points this far apart, so that the nearest point names a spot. */
 const STREET_POINT_GAP_M = 60;
 
+/** Fewer addresses than this that name a town may be a slip of the mapper's. */
+const MIN_ADDRESSES = 3;
+
+/** About 500 m across. */
+const cellOf = ({ lat, lng }: LatLng): string =>
+  `${Math.round(lat * 200)} ${Math.round(lng * 200)}`;
+
 /** Collects the places of an import into its atlas. */
 export class Gazetteer {
   readonly #db: DatabaseSync;
@@ -89,9 +96,10 @@ export class Gazetteer {
 
   /** Labels every place as "Name, Town", now that the towns are known. */
   finish(regionName: string): void {
-    const townByCell = new Map<string, string>();
+    this.#addTownsFromAddresses();
+    const townByCell = this.#addressedTownByCell();
     const townAt = (place: LatLng): string => {
-      const cell = `${Math.round(place.lat * 200)} ${Math.round(place.lng * 200)}`;
+      const cell = cellOf(place);
       const town = townByCell.get(cell) ?? this.#nearestTown(place) ?? regionName;
       townByCell.set(cell, town);
       return town;
@@ -105,6 +113,25 @@ export class Gazetteer {
       update places set label = label_of(name, town, lat, lng);
       update places set words = words_of(label || ' ' || extra) where extra is not null;
     `);
+  }
+
+  /** A town whose centre is outside the extract is known only from its addresses. */
+  #addTownsFromAddresses(): void {
+    this.#db.exec(`
+      insert into places (name, town, extra, lat, lng)
+      select town, town, '', avg(lat), avg(lng) from places where town is not null
+      group by town having count(*) >= ${MIN_ADDRESSES} and not max(name = town)
+    `);
+  }
+
+  /** What the addresses around a place say is better than a guess from the nearest town centre. */
+  #addressedTownByCell(): Map<string, string> {
+    this.#db.function('cell_of', (lat, lng) => cellOf({ lat: Number(lat), lng: Number(lng) }));
+    const commonestLast = this.#db.prepare(`
+      select cell_of(lat, lng) as cell, town from places where town is not null
+      group by cell, town having count(*) >= ${MIN_ADDRESSES} order by count(*)
+    `);
+    return new Map(commonestLast.all().map(({ cell, town }) => [String(cell), String(town)]));
   }
 
   #add(name: string, town: string | null, extraWords: string | null, { lat, lng }: LatLng): void {
