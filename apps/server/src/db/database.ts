@@ -1,10 +1,11 @@
 import { SECOND } from '@car-meet-map/contract/time';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { ConstructorOptions } from 'pg-boss';
 import { OperatorError } from '../operator-error.ts';
 import { EmbeddedPool } from './embedded/pool.ts';
-import { migrate } from './migrate.ts';
+import { refuseNewerFolder, writeReleaseMark } from './embedded/release-mark.ts';
+import { migrate, schemaVersion } from './migrate.ts';
 import type { Db, Schema } from './schema.ts';
 
 export interface Database {
@@ -20,13 +21,34 @@ export interface DatabaseLocation {
 }
 
 /** Opens the Postgres server if one is named, or else the embedded one, and migrates it. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Database> {
+export function openDatabase(location: DatabaseLocation): Promise<Database> {
+  return connect(location, async (db) => {
+    await markFolder(location);
+    await migrate(db);
+  });
+}
+
+/** For commands that look at a database, and leave its schema as they find it. */
+export function openUnmigrated(location: DatabaseLocation): Promise<Database> {
+  return connect(location, async () => {});
+}
+
+/** Before migrating, so that a folder is never newer than its mark. */
+export async function markFolder({ dataDir, databaseUrl }: DatabaseLocation): Promise<void> {
+  if (!databaseUrl) await writeReleaseMark(dataDir);
+}
+
+async function connect(
+  { dataDir, databaseUrl }: DatabaseLocation,
+  prepare: (db: Db) => Promise<void>,
+): Promise<Database> {
+  if (!databaseUrl) await refuseNewerFolder(dataDir);
   const pool = databaseUrl ? serverPool(databaseUrl) : new EmbeddedPool(dataDir);
   const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
   const close = (): Promise<void> => db.destroy();
   try {
-    await sql`select 1`.execute(db);
-    await migrate(db);
+    await schemaVersion(db);
+    await prepare(db);
   } catch (cause) {
     await close().catch(() => {});
     const where = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
