@@ -18,6 +18,9 @@ export async function openPhone(
   const page = await context.newPage();
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (line) => {
+    if (line.text().includes('Content Security Policy')) errors.push(line.text());
+  });
   await page.goto(path);
 
   /** What the map really draws: each marker's id, picture, and place on the screen. */

@@ -5,6 +5,8 @@ import type { Settings } from './settings.ts';
 export function stopRequested(): Promise<void> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+    // A launcher that is killed outright passes nothing on, but its channel closes.
+    process.on('disconnect', () => resolve()).channel?.unref();
   });
 }
 

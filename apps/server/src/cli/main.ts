@@ -1,6 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error.ts';
+import { shipped } from '../shipped.ts';
+import { backupCommand, restoreCommand } from './commands/backup.ts';
 import { runDemo } from './commands/demo.ts';
+import { doctorCommand } from './commands/doctor.ts';
 import { regionCommand } from './commands/region.ts';
 import { serveCommand } from './commands/serve.ts';
 
@@ -8,7 +12,13 @@ const program = new Command('car-meet-map')
   .description('With no command, runs the demo: the real server and app, with simulated drivers.')
   .action(runDemo)
   .addCommand(serveCommand)
-  .addCommand(regionCommand);
+  .addCommand(regionCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(doctorCommand)
+  .version(JSON.parse(readFileSync(shipped('package.json'), 'utf8')).version)
+  .addHelpText('after', `\nSettings are environment variables: see ${shipped('docs/running.md')}`)
+  .showHelpAfterError();
 
 try {
   await program.parseAsync();

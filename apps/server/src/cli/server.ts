@@ -3,27 +3,30 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { MINUTE, SECOND } from '@car-meet-map/contract/time';
+import { offerSnapshots } from '../backup/running-server.ts';
 import { openDatabase, type Database } from '../db/database.ts';
 import { refuseMixingDemoData } from '../db/purpose.ts';
 import { transactOn } from '../db/transaction.ts';
 import type { Context } from '../features/context.ts';
 import type { Feature } from '../features/feature.ts';
+import { serveMetrics } from '../http/metrics.ts';
 import { createHttpApp } from '../http/server.ts';
 import { OperatorError } from '../operator-error.ts';
 import { localBus } from '../services/bus.ts';
 import { systemClock, type Clock } from '../services/clock.ts';
 import { expoPushSender } from '../services/expo-push.ts';
-import { folderStore } from '../services/files.ts';
+import { filesFolder, folderStore } from '../services/files.ts';
 import { JobQueue, type Job } from '../services/jobs.ts';
 import { Limits } from '../services/limits.ts';
 import { createLog, type Log } from '../services/log.ts';
 import { localInbox, smtpMailer, type Mailer } from '../services/mail.ts';
 import { logPushSender, type PushSender } from '../services/push.ts';
+import { shipped } from '../shipped.ts';
 import { SocketGateway } from '../socket/gateway.ts';
 import { createFeatures } from './features.ts';
 import { publicUrlOf, type Settings } from './settings.ts';
 
-const WEB_ROOT = join(import.meta.dirname, '../../../mobile/dist/web');
+const WEB_ROOT = shipped('apps/mobile/dist/web');
 const FINISH_REQUESTS_WITHIN_MS = 5 * SECOND;
 
 export interface ServerOptions {
@@ -60,6 +63,7 @@ export async function startServer(
   });
   started.defer(() => database.close());
   await refuseMixingDemoData(database.db, options.demo ?? false);
+  if (!settings.DATABASE_URL) started.use(await offerSnapshots(database.db, settings.DATA_DIR));
 
   const context = createContext(settings, options, database, publicUrlOf(settings, port));
   const features = await createFeatures(context, settings, options.demo ?? false);
@@ -69,17 +73,25 @@ export async function startServer(
   started.defer(() => context.jobs.stop());
   await context.jobs.start([sweep, ...features.flatMap(({ jobs = [] }) => jobs)]);
 
+  const { METRICS_HOST: host, METRICS_PORT } = settings;
+  const metrics = METRICS_PORT ? await serveMetrics(context, host, METRICS_PORT) : undefined;
+  started.use(metrics);
+
   const app = await createHttpApp(context, {
     server,
     endpoints: features.flatMap(({ endpoints = [] }) => endpoints),
     webRoot: WEB_ROOT,
     trustedProxies: settings.TRUSTED_PROXIES,
+    mapStyleUrls: [settings.MAP_STYLE_URL, settings.MAP_STYLE_URL_LIGHT],
+    sentryDsn: settings.SENTRY_DSN,
+    onReply: metrics?.countReply,
   });
   server.removeAllListeners('request').on('request', (request, response) => {
     app.routing(request, response);
   });
   const messages = features.flatMap((feature) => feature.messages ?? []);
   const gateway = new SocketGateway(context, server, messages);
+  metrics?.watchSockets(() => gateway.openSockets);
   started.defer(() => {
     gateway.close();
     return closeServer(server);
@@ -122,7 +134,7 @@ function createContext(
     push:
       options.push ??
       (settings.PUSH === 'expo' ? expoPushSender(settings.EXPO_ACCESS_TOKEN) : logPushSender(log)),
-    files: folderStore(join(settings.DATA_DIR, 'files')),
+    files: folderStore(filesFolder(settings.DATA_DIR)),
   };
 }
 

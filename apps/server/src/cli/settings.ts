@@ -1,7 +1,15 @@
 import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
-import { number, object, string, ValidationError, type InferType, type StringSchema } from 'yup';
+import {
+  number,
+  object,
+  string,
+  ValidationError,
+  type InferType,
+  type NumberSchema,
+  type StringSchema,
+} from 'yup';
 import { OperatorError } from '../operator-error.ts';
 
 function url(...schemes: string[]): StringSchema {
@@ -13,12 +21,19 @@ function url(...schemes: string[]): StringSchema {
   );
 }
 
-const PORT = 'PORT must be a whole number from 0 to 65535';
+function port(lowest: number): NumberSchema {
+  const rule = ({ path }: { path: string }): string =>
+    `${path} must be a whole number from ${lowest} to 65535`;
+  return number().typeError(rule).integer(rule).min(lowest, rule).max(65_535, rule);
+}
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 const schema = object({
   HOST: string().default('127.0.0.1'),
-  PORT: number().typeError(PORT).integer(PORT).min(0, PORT).max(65_535, PORT).default(8080),
+  PORT: port(0).default(8080),
+  METRICS_HOST: string().default('127.0.0.1'),
+  METRICS_PORT: port(1),
   PUBLIC_URL: url('http', 'https').test(
     'origin',
     'PUBLIC_URL must have no path: the server needs a host name of its own',
@@ -48,6 +63,7 @@ const schema = object({
   MAP_STYLE_URL: url('http', 'https'),
   MAP_STYLE_URL_LIGHT: url('http', 'https'),
   TERRAIN_URL: url('http', 'https').default('https://elevation-tiles-prod.s3.amazonaws.com/skadi'),
+  SENTRY_DSN: url('http', 'https'),
   TRUSTED_PROXIES: string().test(
     'addresses',
     'TRUSTED_PROXIES must be addresses or ranges, like 127.0.0.1,10.0.0.0/8',

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import envPaths from 'env-paths';
+import { shipped } from '../shipped.ts';
 import { digest } from '../services/secrets.ts';
 import { elevationFromFiles } from './import/elevation.ts';
 import { importRegion } from './import/import-region.ts';
@@ -11,7 +12,7 @@ import type { Region } from './region.ts';
 /** Raise this when an import's output changes, so that the bundled region is built again. */
 const IMPORT_VERSION = '1';
 
-const FOLDER = join(import.meta.dirname, '../../../../regions/gothenburg');
+const FOLDER = shipped('regions/gothenburg');
 
 export const BUNDLED = {
   name: 'Gothenburg',

@@ -1,5 +1,6 @@
-import { ApiError } from '@car-meet-map/contract/errors';
+import { ApiError, unavailable } from '@car-meet-map/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseOutage } from '../db/outage.ts';
 import type { Log } from '../services/log.ts';
 
 export function sendError(
@@ -26,6 +27,9 @@ function toApiError(error: unknown, request: FastifyRequest): ApiError {
     return new ApiError(413, 'too_large', `That is too large. The limit is ${limit}.`);
   }
   if (statusCode < 500) return new ApiError(statusCode, 'invalid', message);
+  if (isDatabaseOutage(error)) {
+    return unavailable("The server can't reach its database. Try again shortly.", error);
+  }
   return new ApiError(500, 'internal', 'Something went wrong on the server. Try again shortly.');
 }
 

@@ -3,29 +3,31 @@ import { notFound, tooSoon } from '@car-meet-map/contract/errors';
 import { MINUTE } from '@car-meet-map/contract/time';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Context } from '../features/context.ts';
 import type { EndpointHandler } from '../features/feature.ts';
 import { sendError } from './errors.ts';
 import { serveOpenApi } from './openapi.ts';
 import { addRoutes } from './routes.ts';
+import { addSecurityHeaders, type OutsideHosts } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
 
 /** Sized for a crowd behind one carrier address, all loading map tiles. */
 const REQUESTS_PER_ADDRESS_PER_MINUTE = 30_000;
 
-export interface HttpOptions {
+export interface HttpOptions extends OutsideHosts {
   /** Already listening. Its requests are handed over with `app.routing`. */
   server: Server;
   endpoints: EndpointHandler[];
   webRoot: string;
   /** Addresses or ranges of proxies whose X-Forwarded-For is believed. */
   trustedProxies?: string;
+  onReply?: (request: FastifyRequest, reply: FastifyReply) => void;
 }
 
 export async function createHttpApp(
   context: Context,
-  { server, endpoints, webRoot, trustedProxies }: HttpOptions,
+  { server, endpoints, webRoot, trustedProxies, onReply, ...outsideHosts }: HttpOptions,
 ): Promise<FastifyInstance> {
   const app = Fastify({
     serverFactory: () => server,
@@ -41,6 +43,9 @@ export async function createHttpApp(
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+
+  addSecurityHeaders(app, context.publicUrl, outsideHosts);
+  if (onReply) app.addHook('onResponse', async (request, reply) => onReply(request, reply));
 
   // There are no cookies, so another origin gains nothing without a token.
   await app.register(cors, {

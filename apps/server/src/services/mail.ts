@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND } from '@car-meet-map/contract/time';
-import nodemailer from 'nodemailer';
+import nodemailer, { type Transporter } from 'nodemailer';
+import pTimeout from 'p-timeout';
 
 export interface Mail {
   to: string;
@@ -17,14 +18,26 @@ export interface Mailer {
 /** A driver is waiting on the sign-in screen, so give up well before the app does. */
 const SMTP_TIMEOUT_MS = 8 * SECOND;
 
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = nodemailer.createTransport({
+/** The timeouts above are per step, and a slow server can use up each of them. */
+const WHOLE_MAIL_TIMEOUT_MS = 15 * SECOND;
+
+export function smtpTransport(url: string): Transporter {
+  return nodemailer.createTransport({
     url,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return { send: async (mail) => void (await transport.sendMail(envelope(mail, from))) };
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = smtpTransport(url);
+  return {
+    async send(mail) {
+      const sending = transport.sendMail(envelope(mail, from));
+      await pTimeout(sending, { milliseconds: WHOLE_MAIL_TIMEOUT_MS });
+    },
+  };
 }
 
 /** Saves each mail as an .eml file and prints its subject. */

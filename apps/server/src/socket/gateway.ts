@@ -66,6 +66,10 @@ export class SocketGateway {
     });
   }
 
+  get openSockets(): number {
+    return this.#peers.size;
+  }
+
   close(): void {
     clearInterval(this.#checkTimer);
     this.#sockets.close();
