@@ -10,8 +10,11 @@ import {
   removeFriend,
   sendFriendRequest,
 } from '@car-meet-map/contract/friends';
+import { joinMeet } from '@car-meet-map/contract/meets';
+import { listNotices } from '@car-meet-map/contract/notices';
 import { getProfile } from '@car-meet-map/contract/users';
 import { eventually, refused } from './support/expect.ts';
+import { answer, comment, hostMeet, reread } from './support/meets.ts';
 import { befriend, startTestServer } from './support/server.ts';
 import { settle } from './support/settle.ts';
 import { connect } from './support/socket.ts';
@@ -92,4 +95,23 @@ test('blocking myself or nobody is refused', async () => {
   const ann = await server.signUp();
   await refused(ann.call(blockDriver, about(ann)), 400);
   await refused(ann.call(blockDriver, about({ id: randomUUID() })), 404);
+});
+
+test("unblocking restores no place at the other's meets, and no notice", async () => {
+  const [ann, bo] = await pair();
+  const join = (user, { join_code }) => user.call(joinMeet, { body: { code: join_code } });
+  const [anns, bos] = await Promise.all(
+    [ann, bo].map((host) => hostMeet(server, host, { is_private: true })),
+  );
+  await answer(bo, await join(bo, anns));
+  await answer(ann, await join(ann, bos));
+  await comment(bo, anns);
+
+  await ann.call(blockDriver, about(bo));
+  await ann.call(unblockDriver, about(bo));
+  assert.equal((await reread(ann, anns)).rsvp_counts.going, 0);
+  for (const user of [ann, bo]) assert.deepEqual((await user.call(listNotices)).items, []);
+  await refused(reread(ann, bos), 404);
+  await refused(join(bo, anns), 404);
+  assert.equal((await join(ann, bos)).my_rsvp, 'none');
 });

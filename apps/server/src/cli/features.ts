@@ -1,3 +1,4 @@
+import { accountDataFeature } from '../features/account-data/feature.ts';
 import { accountsFeature } from '../features/accounts/feature.ts';
 import { blocksFeature } from '../features/blocks/feature.ts';
 import type { Context } from '../features/context.ts';
@@ -6,6 +7,7 @@ import { feedFeature } from '../features/feed/feature.ts';
 import { friendsFeature } from '../features/friends/feature.ts';
 import { mapConfig, mapFeature } from '../features/map/feature.ts';
 import { meetsFeature } from '../features/meets/feature.ts';
+import { moderationFeature } from '../features/moderation/feature.ts';
 import { noticesFeature } from '../features/notices/feature.ts';
 import { pingsFeature } from '../features/pings/feature.ts';
 import { placesFeature } from '../features/places/feature.ts';
@@ -52,6 +54,8 @@ export async function createFeatures(
     friendsFeature(context, live),
     blocksFeature(context),
     zonesFeature(context),
+    moderationFeature(context),
+    accountDataFeature(context),
     pingsFeature(context),
     presenceFeature(context, live),
     mapFeature(regions),

@@ -5,6 +5,7 @@ import { shipped } from '../shipped.ts';
 import { backupCommand, restoreCommand } from './commands/backup.ts';
 import { runDemo } from './commands/demo.ts';
 import { doctorCommand } from './commands/doctor.ts';
+import { moderationCommands } from './commands/moderation.ts';
 import { regionCommand } from './commands/region.ts';
 import { serveCommand } from './commands/serve.ts';
 
@@ -19,6 +20,7 @@ const program = new Command('car-meet-map')
   .version(JSON.parse(readFileSync(shipped('package.json'), 'utf8')).version)
   .addHelpText('after', `\nSettings are environment variables: see ${shipped('docs/running.md')}`)
   .showHelpAfterError();
+for (const command of moderationCommands) program.addCommand(command);
 
 try {
   await program.parseAsync();

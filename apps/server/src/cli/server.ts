@@ -23,6 +23,7 @@ import { localInbox, smtpMailer, type Mailer } from '../services/mail.ts';
 import { logPushSender, type PushSender } from '../services/push.ts';
 import { shipped } from '../shipped.ts';
 import { SocketGateway } from '../socket/gateway.ts';
+import { acceptOrders } from './control.ts';
 import { createFeatures } from './features.ts';
 import { publicUrlOf, type Settings } from './settings.ts';
 
@@ -96,6 +97,8 @@ export async function startServer(
     gateway.close();
     return closeServer(server);
   });
+
+  started.use(await acceptOrders(context, settings.DATA_DIR));
 
   const running = started.move();
   return {

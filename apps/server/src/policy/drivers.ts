@@ -24,15 +24,23 @@ function noBlockBetween(one: UserId, other: UserId): Rule {
   )`;
 }
 
-/** Signed up, and not suspended. Of anyone else, nothing is shown to others. */
-export function isInGoodStanding(alias = 'users'): Rule {
-  return sql`(${column(alias, 'username')} is not null and ${column(alias, 'suspended_at')} is null)`;
+/** Nothing of a suspended driver is shown to anyone, signed in or not. */
+export function isNotSuspended(alias = 'users'): Rule {
+  return sql`${column(alias, 'suspended_at')} is null`;
 }
 
 /** The username, the avatar and the primary vehicle's name. */
 export function canSeeDriver(viewer: UserId, alias = 'users'): Rule {
   return sql`(${column(alias, 'id')} = ${viewer} or (
-    ${isInGoodStanding(alias)} and ${noBlockBetween(viewer, column(alias, 'id'))}
+    ${column(alias, 'username')} is not null and ${isNotSuspended(alias)}
+    and ${noBlockBetween(viewer, column(alias, 'id'))}
+  ))`;
+}
+
+/** Blocking someone first must not stand in the way of reporting them. */
+export function canReportDriver(reporter: UserId): Rule {
+  return sql`(${canSeeDriver(reporter)} or exists (
+    select from blocks where blocker_id = ${reporter} and blocked_id = users.id
   ))`;
 }
 

@@ -1,9 +1,12 @@
 /** Who may see the `meets` row in scope, and who is in it. */
 import { sql } from 'kysely';
-import { areFriends, canSeeDriver, type Rule, type UserId } from './drivers.ts';
+import { areFriends, canSeeDriver, isNotSuspended, type Rule, type UserId } from './drivers.ts';
 
-/** Also all that someone who is signed out may see. */
-export const isPublicMeet: Rule = sql`not meets.is_private`;
+const isPublicMeet: Rule = sql`not meets.is_private`;
+
+export const canSeeMeetSignedOut: Rule = sql`(${isPublicMeet} and exists (
+  select from users as host where host.id = meets.host_id and ${isNotSuspended('host')}
+))`;
 
 function isListedIn(table: 'rsvps' | 'meet_access' | 'removed_guests', user: UserId): Rule {
   return sql`exists (

@@ -1,10 +1,11 @@
 /** Who may see the `routes` row in scope. Its author must be joined as `users`. */
 import { sql } from 'kysely';
-import { areFriends, canSeeDriver, type Rule, type UserId } from './drivers.ts';
+import { areFriends, canSeeDriver, isNotSuspended, type Rule, type UserId } from './drivers.ts';
 import { isGuest } from './meets.ts';
 
-/** Also all that someone who is signed out may see. */
 export const isPublicRoute: Rule = sql`routes.visibility = 'public'`;
+
+export const canSeeRouteSignedOut: Rule = sql`(${isPublicRoute} and ${isNotSuspended()})`;
 
 /** Its author put it on a meet, and was told that the guests would see it. */
 function isOnMeetOf(guest: UserId): Rule {

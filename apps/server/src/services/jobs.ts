@@ -14,6 +14,7 @@ export interface Job<Data extends object> {
 
 /** Finished jobs name users, so they are not kept for long. */
 const KEEP_FINISHED_SECONDS = 3600;
+const TIDY_EVERY_SECONDS = 600;
 const GIVE_UP_AFTER_SECONDS = 120;
 
 /** Background work, kept in Postgres so that it survives a restart and runs on one process. */
@@ -23,7 +24,7 @@ export class JobQueue {
   readonly #workerIds = new Map<string, string>();
 
   constructor(connection: ConstructorOptions, log: Log) {
-    this.#boss = new PgBoss(connection);
+    this.#boss = new PgBoss({ ...connection, maintenanceIntervalSeconds: TIDY_EVERY_SECONDS });
     this.#boss.on('error', (err) => log.error({ err }, 'the job queue failed'));
     this.#log = log;
   }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@car-meet-map/contract/auth';
-import { invalidField, unavailable } from '@car-meet-map/contract/errors';
+import { ApiError, invalidField, unavailable } from '@car-meet-map/contract/errors';
 import { DAY, HOUR, MINUTE } from '@car-meet-map/contract/time';
 import type { Tx } from '../../db/transaction.ts';
 import { fromNow } from '../../services/clock.ts';
@@ -119,9 +119,18 @@ async function takeCode(context: Context, tx: Tx, email: string, code: string): 
 async function findOrCreateUser({ clock }: Context, { db }: Tx, email: string): Promise<string> {
   const existing = await db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'suspended_at'])
     .where('email', '=', email)
+    // A suspension that is being committed must either be seen here, or end the new session.
+    .forShare()
     .executeTakeFirst();
+  if (existing?.suspended_at) {
+    throw new ApiError(
+      403,
+      'suspended',
+      'This account is suspended. Ask whoever runs this server.',
+    );
+  }
   if (existing) return existing.id;
 
   const { id } = await db

@@ -9,6 +9,7 @@ import type { Context } from '../context.ts';
 import { announceDriverChange } from '../events.ts';
 import type { Sendable } from '../feature.ts';
 import { dissolve, lockPair, tellOfChange } from '../friends/pair.ts';
+import { separate } from './separate.ts';
 
 export function blocksOf(
   db: Db,
@@ -56,6 +57,7 @@ export async function block(
     .values({ blocker_id: userId, blocked_id: otherId, created_at: context.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await separate(context, tx, userId, otherId);
   if (pair) await dissolve(context, tx, pair);
   else announce(context, tx, userId, otherId);
 }

@@ -17,7 +17,7 @@ import { forgetJoining, recordActivity } from '../feed/record.ts';
 import { notifyGently } from '../notices/notify.ts';
 import { lockMeet, lockOwnMeet, stillOn } from './lock.ts';
 import { readMeet, requireMeet, type MeetRow } from './read.ts';
-import { tellRoom } from './rooms.ts';
+import { announceMeetChange, tellRoom } from './rooms.ts';
 
 async function saveAnswer(
   context: Context,
@@ -43,8 +43,8 @@ async function saveAnswer(
     await recordActivity(context, tx, { kind: 'meet_joined', actor_id, meet_id });
 }
 
-/** Takes away their answer and their access, for good. */
-export async function shutOut(
+/** Takes away their answer and their access. */
+export async function dropGuest(
   context: Context,
   tx: Tx,
   meetId: string,
@@ -56,11 +56,21 @@ export async function shutOut(
     .deleteFrom('meet_access')
     .where((eb) => eb.and(guest))
     .execute();
+  announceMeetChange(context, tx, meetId);
+}
+
+/** The same, for good. */
+export async function shutOut(
+  context: Context,
+  tx: Tx,
+  meetId: string,
+  userId: string,
+): Promise<void> {
+  await dropGuest(context, tx, meetId, userId);
   await sql`
     insert into removed_guests select ${meetId}, id from users where id = ${userId}
     on conflict do nothing
   `.execute(tx.db);
-  tellRoom(context, tx, { meetId });
 }
 
 export function guestEndpoints(context: Context): EndpointHandler[] {

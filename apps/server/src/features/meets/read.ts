@@ -5,7 +5,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db, Schema } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
 import type { Rule } from '../../policy/drivers.ts';
-import { canSeeMeet, isPublicMeet } from '../../policy/meets.ts';
+import { canSeeMeet, canSeeMeetSignedOut } from '../../policy/meets.ts';
 import { canSeeRoute } from '../../policy/routes.ts';
 import type { Sendable } from '../feature.ts';
 import type { MeetTimes } from './times.ts';
@@ -54,7 +54,7 @@ export function meetsSeenBy(
         (select state from rsvps where meet_id = meets.id and user_id = ${viewerId}), 'none'
       )`.as('my_rsvp'),
     ])
-    .where(viewerId ? canSeeMeet(viewerId) : isPublicMeet);
+    .where(viewerId ? canSeeMeet(viewerId) : canSeeMeetSignedOut);
 }
 
 export type MeetRow = Omit<Sendable<Meet>, keyof MeetTimes> & MeetTimes;

@@ -2,14 +2,14 @@ import { forbidden, notFound, notSignedIn } from '@car-meet-map/contract/errors'
 import { AVATAR_PIXELS, deleteAvatar, getAvatar, putAvatar } from '@car-meet-map/contract/photos';
 import type { Tx } from '../../db/transaction.ts';
 import { cardColumn } from '../../db/user-card.ts';
-import { canSeeDriver } from '../../policy/drivers.ts';
+import { canSeeDriver, isNotSuspended } from '../../policy/drivers.ts';
 import { randomSecret } from '../../services/secrets.ts';
 import type { Context } from '../context.ts';
 import { announceDriverChange } from '../events.ts';
 import { handle, type Caller, type EndpointHandler } from '../feature.ts';
 import { folderOf, storePhoto } from './images.ts';
 
-const fileOf = (userId: string, photoKey: string): string =>
+export const avatarFile = (userId: string, photoKey: string): string =>
   `${folderOf(userId)}/avatar-${photoKey}.jpg`;
 
 export function avatarEndpoints(context: Context): EndpointHandler[] {
@@ -19,7 +19,7 @@ export function avatarEndpoints(context: Context): EndpointHandler[] {
       requireOwnPath(caller, params.userId);
       // A new file under a new name: until the commit, the old photo is untouched.
       const photoKey = randomSecret(12);
-      const file = fileOf(caller.userId, photoKey);
+      const file = avatarFile(caller.userId, photoKey);
       await storePhoto(files, file, body, { width: AVATAR_PIXELS, height: AVATAR_PIXELS });
       try {
         const photo_url = await write((tx) => switchAvatar(context, tx, caller.userId, photoKey));
@@ -41,9 +41,14 @@ export function avatarEndpoints(context: Context): EndpointHandler[] {
         .selectFrom('users')
         .select('photo_key')
         .where('id', '=', params.userId)
-        .where((eb) => (caller ? canSeeDriver(caller.userId) : eb('photo_key', '=', query.v ?? '')))
+        .where((eb) =>
+          caller
+            ? canSeeDriver(caller.userId)
+            : eb('photo_key', '=', query.v ?? '').and(isNotSuspended()),
+        )
         .executeTakeFirst();
-      const body = owner?.photo_key && (await files.read(fileOf(params.userId, owner.photo_key)));
+      const body =
+        owner?.photo_key && (await files.read(avatarFile(params.userId, owner.photo_key)));
       if (!body) throw notFound('photo');
       const caching = query.v === owner.photo_key ? 'max-age=31536000, immutable' : 'no-cache';
       return { body, headers: { 'cache-control': `private, ${caching}` } };
@@ -56,7 +61,7 @@ function requireOwnPath(caller: Caller, userId: string): void {
 }
 
 /** Returns the new `photo_url`. */
-async function switchAvatar(
+export async function switchAvatar(
   context: Context,
   tx: Tx,
   userId: string,
@@ -76,6 +81,6 @@ async function switchAvatar(
     .executeTakeFirstOrThrow();
 
   announceDriverChange(context, tx, userId);
-  if (oldKey) tx.afterCommit(() => context.files.remove(fileOf(userId, oldKey)));
+  if (oldKey) tx.afterCommit(() => context.files.remove(avatarFile(userId, oldKey)));
   return card.photo_url;
 }

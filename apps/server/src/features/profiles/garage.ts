@@ -16,8 +16,10 @@ import { announceDriverChange } from '../events.ts';
 import { handle, type EndpointHandler, type Sendable } from '../feature.ts';
 import { folderOf } from './images.ts';
 
+export const vehiclesFolder = (ownerId: string): string => `${folderOf(ownerId)}/vehicles`;
+
 export function vehicleFolder(ownerId: string, vehicleId: string): string {
-  return `${folderOf(ownerId)}/vehicles/${vehicleId}`;
+  return `${vehiclesFolder(ownerId)}/${vehicleId}`;
 }
 
 /** Primary first, then oldest first. */

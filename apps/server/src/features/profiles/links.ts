@@ -4,6 +4,7 @@ import {
   getAppleAssociation,
   getDriverPage,
 } from '@car-meet-map/contract/links';
+import { isNotSuspended } from '../../policy/drivers.ts';
 import type { Context } from '../context.ts';
 import { handle, type Feature } from '../feature.ts';
 import { sharePage } from '../share-page.ts';
@@ -26,6 +27,7 @@ export function linksFeature({ db, publicUrl }: Context, apps: PhoneApps): Featu
           .selectFrom('users')
           .select('username')
           .where('id', '=', userId)
+          .where(isNotSuspended())
           .executeTakeFirst();
         return sharePage(publicUrl, {
           path: `/u/${userId}`,

@@ -21,14 +21,14 @@ const SIZE: ResizeOptions = {
   withoutEnlargement: true,
 };
 
-const fileOf = (ownerId: string, vehicleId: string, photoId: string): string =>
+export const vehiclePhotoFile = (ownerId: string, vehicleId: string, photoId: string): string =>
   `${vehicleFolder(ownerId, vehicleId)}/${photoId}.jpg`;
 
 export function vehiclePhotoEndpoints({ db, files, clock }: Context): EndpointHandler[] {
   return [
     handle(addVehiclePhoto, async ({ caller: { userId }, params: { vehicleId }, body, write }) => {
       const id = randomUUID();
-      const file = fileOf(userId, vehicleId, id);
+      const file = vehiclePhotoFile(userId, vehicleId, id);
       await storePhoto(files, file, body, SIZE);
       let kept = false;
       try {
@@ -52,7 +52,7 @@ export function vehiclePhotoEndpoints({ db, files, clock }: Context): EndpointHa
         const { photos } = await ownVehicle(tx, userId, vehicleId);
         if (!photos.some(({ id }) => id === photoId)) throw notFound('photo');
         await tx.db.deleteFrom('vehicle_photos').where('id', '=', photoId).execute();
-        tx.afterCommit(() => files.remove(fileOf(userId, vehicleId, photoId)));
+        tx.afterCommit(() => files.remove(vehiclePhotoFile(userId, vehicleId, photoId)));
         return ownVehicle(tx, userId, vehicleId);
       }),
     ),
@@ -66,7 +66,8 @@ export function vehiclePhotoEndpoints({ db, files, clock }: Context): EndpointHa
         .where('vehicle_photos.id', '=', photoId)
         .where(canSeeGarage(caller.userId))
         .executeTakeFirst();
-      const body = photo && (await files.read(fileOf(photo.owner_id, photo.vehicle_id, photoId)));
+      const body =
+        photo && (await files.read(vehiclePhotoFile(photo.owner_id, photo.vehicle_id, photoId)));
       if (!body) throw notFound('photo');
       return { body };
     }),

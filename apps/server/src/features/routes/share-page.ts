@@ -1,5 +1,5 @@
 import type { RouteSummary } from '@car-meet-map/contract/routes';
-import { isPublicRoute } from '../../policy/routes.ts';
+import { canSeeRouteSignedOut } from '../../policy/routes.ts';
 import type { Context } from '../context.ts';
 import type { Download, Sendable } from '../feature.ts';
 import { sharePage } from '../share-page.ts';
@@ -15,7 +15,7 @@ function describe({ author, distance_m, rating }: Sendable<RouteSummary>): strin
 
 /** A friends-only route gets the same page as a missing one, which still leads into the app. */
 export async function routePage({ db, publicUrl }: Context, routeId: string): Promise<Download> {
-  const route = await routesWhere(db, isPublicRoute)
+  const route = await routesWhere(db, canSeeRouteSignedOut)
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
   return sharePage(publicUrl, {

@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { Tx } from '../../db/transaction.ts';
+import type { Context } from '../context.ts';
+import { dropGuest, shutOut } from '../meets/guests.ts';
+
+/** The policy hides all this while the block lasts. It is deleted so that unblocking restores none. */
+export async function separate(
+  context: Context,
+  tx: Tx,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  const eitherWay = sql`((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`;
+  const visits = await tx.db
+    .selectFrom('guests')
+    .innerJoin('meets', 'meets.id', 'meet_id')
+    .select(['meet_id', 'user_id'])
+    .where(sql<boolean>`(host_id, user_id) in ${eitherWay}`)
+    .execute();
+  for (const { meet_id, user_id } of visits) {
+    await (user_id === blockedId ? shutOut : dropGuest)(context, tx, meet_id, user_id);
+  }
+  await sql`delete from notices where (user_id, actor_id) in ${eitherWay}`.execute(tx.db);
+}
