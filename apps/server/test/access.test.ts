@@ -1,49 +1,65 @@
 /** One table of relationship and setting, tried on every surface that shows a driver. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { unblockDriver } from '@car-meet-map/contract/blocks';
+import { listFeed } from '@car-meet-map/contract/feed';
 import {
   friendsChannel,
   listFriends,
   removeFriend,
   sendFriendRequest,
 } from '@car-meet-map/contract/friends';
+import { boxAround } from '@car-meet-map/contract/geometry';
+import { getMeet, listComments, listGuests, listMeetsTonight } from '@car-meet-map/contract/meets';
+import { listNotices } from '@car-meet-map/contract/notices';
 import { getAvatar, putAvatar } from '@car-meet-map/contract/photos';
+import { listPings, sendPing } from '@car-meet-map/contract/pings';
+import { createRoute, getRoute, listRoutes } from '@car-meet-map/contract/routes';
+import { search } from '@car-meet-map/contract/search';
 import { getProfile } from '@car-meet-map/contract/users';
 import { addVehiclePhoto, getVehiclePhoto, listVehicles } from '@car-meet-map/contract/vehicles';
+import { addZone } from '@car-meet-map/contract/zones';
+import { ORDERS } from '../src/features/moderation/orders.ts';
 import { block } from './support/block.ts';
+import { about, answer, comment, hostMeet } from './support/meets.ts';
 import { photo } from './support/photos.ts';
 import { befriend, startTestServer } from './support/server.ts';
 import { settle } from './support/settle.ts';
 import { connect } from './support/socket.ts';
 
-// What a viewer gets: the driver's name, their garage, their pin, and their whereabouts.
-const NOTHING = '';
+/**
+ * What a viewer gets. `name` also stands for what the driver does in public, and `crew` for what
+ * they share with friends. A former friend, and one who was blocked and unblocked, are strangers
+ * like one who has only asked. With a block either way, a viewer gets nothing under any setting.
+ */
 const TABLE = {
   everyone: {
-    friend: 'name garage pin whereabouts',
-    stranger: 'name garage pin',
-    asked: 'name garage pin',
-    former: 'name garage pin',
-    blocked: NOTHING,
-    blocker: NOTHING,
+    friend: 'name garage contact crew online pin place',
+    stranger: 'name garage contact pin',
   },
   friends: {
-    friend: 'name garage pin whereabouts',
+    friend: 'name garage contact crew online pin place',
     stranger: 'name',
-    asked: 'name',
-    former: 'name',
-    blocked: NOTHING,
-    blocker: NOTHING,
   },
   hidden: {
-    friend: 'name garage',
+    friend: 'name garage contact crew',
     stranger: 'name',
-    asked: 'name',
-    former: 'name',
-    blocked: NOTHING,
-    blocker: NOTHING,
   },
+  'everyone, with the contact line for friends': {
+    friend: 'name garage contact crew online pin place',
+    stranger: 'name garage pin',
+  },
+  'everyone, inside a privacy zone': {
+    friend: 'name garage contact crew online',
+    stranger: 'name garage contact',
+  },
+  'everyone, but suspended': { friend: '', stranger: '' },
 };
+
+function viewersOf({ friend, stranger }) {
+  const strangers = { stranger, asked: stranger, former: stranger, unblocked: stranger };
+  return { friend, ...strangers, blocked: '', blocker: '' };
+}
 
 const RELATE = {
   friend: befriend,
@@ -57,6 +73,10 @@ const RELATE = {
   async blocked(driver, viewer) {
     await befriend(driver, viewer);
     await block(server, driver, viewer);
+  },
+  async unblocked(driver, viewer) {
+    await RELATE.blocked(driver, viewer);
+    await driver.call(unblockDriver, { params: { userId: viewer.id } });
   },
   async blocker(driver, viewer) {
     await befriend(driver, viewer);
@@ -74,6 +94,18 @@ const profileOf = ({ driver, viewer }) =>
 const friendRow = async ({ driver, viewer }) =>
   (await viewer.call(listFriends)).items.find(({ id }) => id === driver.id);
 
+/** Whether the driver is anywhere in the reply. */
+const names = (endpoint, inputFor) => async (scene) => {
+  const reply = await orMissing(scene.viewer.call(endpoint, inputFor?.(scene)));
+  return JSON.stringify(reply ?? '').includes(scene.driver.id);
+};
+const inFeed =
+  (kind) =>
+  async ({ driver, viewer, here }) => {
+    const { items } = await viewer.call(listFeed, { query: here });
+    return items.some((item) => item.kind === kind && item.actor_id === driver.id);
+  };
+
 /** Each surface, what it reveals, and how to look at it. */
 const SURFACES = [
   ['profile', 'name', profileOf],
@@ -89,7 +121,7 @@ const SURFACES = [
     'garage',
     async (scene) => JSON.stringify((await profileOf(scene)) ?? '').match('mods'),
   ],
-  ['contact line', 'garage', async (scene) => (await profileOf(scene))?.contact_line],
+  ['contact line', 'contact', async (scene) => (await profileOf(scene))?.contact_line],
   [
     'vehicle photo',
     'garage',
@@ -97,46 +129,91 @@ const SURFACES = [
   ],
   ['compact socket', 'pin', ({ driver, maps }) => maps.compact.pins.has(driver.id)],
   ['JSON socket', 'pin', ({ driver, maps }) => maps.json.pins.has(driver.id)],
-  ['last seen', 'whereabouts', async (scene) => (await friendRow(scene))?.last_seen],
-  ['online dot', 'whereabouts', async (scene) => (await friendRow(scene))?.online],
-  ['online event', 'whereabouts', ({ news }) => news.some(({ event }) => event === 'ONLINE')],
+  ['last seen', 'place', async (scene) => (await friendRow(scene))?.last_seen],
+  ['online dot', 'online', async (scene) => (await friendRow(scene))?.online],
+  [
+    'online event',
+    'online',
+    ({ news }) => news.findLast(({ event }) => event === 'ONLINE')?.online,
+  ],
+  ['wide map', 'pin', ({ driver, maps, counts }) => maps.wide.pins.has(driver.id) || counts()],
+  ['search', 'name', names(search, ({ driver }) => ({ query: { q: driver.username } }))],
+  ['meet', 'name', names(getMeet, ({ meet }) => about(meet))],
+  ['meets tonight', 'name', names(listMeetsTonight, ({ here }) => ({ query: here }))],
+  ["comment on another's meet", 'name', names(listComments, ({ party }) => about(party))],
+  ["guest of another's meet", 'online', names(listGuests, ({ party }) => about(party))],
+  ['public route', 'name', names(getRoute, ({ routes }) => ({ params: routes.public }))],
+  ['route list', 'name', names(listRoutes)],
+  ['friends-only route', 'crew', names(getRoute, ({ routes }) => ({ params: routes.friends }))],
+  ['ping', 'crew', names(listPings)],
+  ['inbox', 'crew', names(listNotices)],
+  ['feed: posted nearby', 'name', inFeed('route_posted')],
+  ['feed: came online', 'online', inFeed('friend_online')],
+  ['feed: joined a meet', 'online', inFeed('meet_joined')],
 ];
 
 const server = await startTestServer();
-const HERE = { lat: 57.7089, lng: 11.9746 };
 
-async function arrange(visibility) {
-  const driver = await server.signUp('driver', { visibility, type: 'JDM', contact_line: 'Hi' });
+async function publish(driver, here) {
   const [{ id: vehicleId }] = (await driver.call(listVehicles)).items;
   const body = await photo();
   await driver.call(putAvatar, { params: { userId: driver.id }, body });
   const { photos } = await driver.call(addVehiclePhoto, { params: { vehicleId }, body });
 
+  const routes = {};
+  for (const visibility of ['public', 'friends']) {
+    const route = { title: 'Loop', visibility, stops: [here, { ...here, lng: 20.1 }] };
+    routes[visibility] = { routeId: (await driver.call(createRoute, { body: route })).id };
+  }
+  const meet = await hostMeet(server, driver, here);
+  const party = await hostMeet(server, await server.signUp('host'), here);
+  await answer(driver, party);
+  await comment(driver, party);
+  await driver.call(sendPing, { body: {} });
+  return { photoId: photos[0].id, routes, meet, party };
+}
+
+/** Each setting has a part of the world to itself, so that a count is of its driver alone. */
+async function arrange(setting, here) {
+  const driver = await server.signUp('driver', {
+    visibility: setting.split(',')[0],
+    contact_friends_only: setting.includes('contact line'),
+    contact_line: 'Hi',
+    type: 'JDM',
+  });
+  if (setting.includes('zone')) await driver.call(addZone, { body: { ...here, radius_m: 200 } });
+
   const scenes = {};
   for (const [relationship, relate] of Object.entries(RELATE)) {
     const viewer = await server.signUp('viewer');
     await relate(driver, viewer);
-    const maps = {
-      compact: await connect(viewer),
-      json: await connect(viewer, { compact: false }),
-    };
-    for (const map of Object.values(maps)) map.watch([11.9, 57.6, 12.1, 57.8]);
-    const news = maps.json.record(friendsChannel);
-    scenes[relationship] = { driver, viewer, maps, news, photoId: photos[0].id };
+    const [compact, json, wide] = await Promise.all(
+      [true, false, true].map((isCompact) => connect(viewer, { compact: isCompact })),
+    );
+    for (const map of [compact, json]) map.watch(boxAround(here, 5000));
+    const counts = () => wide.presence.findLast(({ event }) => event === 'COUNTS')?.counts.length;
+    const news = json.record(friendsChannel);
+    scenes[relationship] = { driver, viewer, here, maps: { compact, json, wide }, news, counts };
   }
 
+  const published = await publish(driver, here);
   const phone = await connect(driver);
-  phone.goLiveAt(HERE);
+  phone.goLiveAt(here);
   await settle(phone);
+  if (setting.includes('suspended')) await ORDERS['account suspend'](server.context, driver.id);
+  for (const scene of Object.values(scenes)) {
+    Object.assign(scene, published);
+    scene.maps.wide.watch(boxAround(here, 200_000));
+  }
   await settle(...Object.values(scenes).flatMap(({ maps }) => Object.values(maps)));
   return scenes;
 }
 
-for (const [visibility, row] of Object.entries(TABLE)) {
-  test(`a driver whose visibility is "${visibility}"`, async (t) => {
-    const scenes = await arrange(visibility);
-    for (const [relationship, allowed] of Object.entries(row)) {
-      await t.test(`shows a ${relationship} viewer: ${allowed || 'nothing'}`, async () => {
+for (const [index, [setting, row]] of Object.entries(TABLE).entries()) {
+  test(`a driver whose visibility is ${setting}`, async (t) => {
+    const scenes = await arrange(setting, { lat: 10 * index, lng: 20 });
+    for (const [relationship, allowed] of Object.entries(viewersOf(row))) {
+      await t.test(`${relationship} sees: ${allowed || 'nothing'}`, async () => {
         for (const [surface, reveals, look] of SURFACES) {
           const shown = Boolean(await look(scenes[relationship]));
           assert.equal(shown, allowed.split(' ').includes(reveals), surface);

@@ -120,7 +120,7 @@ test('deleting an account leaves, in any table or file, only what the docs list'
 test('guests are told and see the meet as cancelled, until that too is deleted', async () => {
   const { status, host, description } = await reread(friend, scene.ownMeet);
   assert.deepEqual([status, host, description], ['cancelled', null, '']);
-  assert.ok((await friend.call(listNotices)).items.some(({ type }) => type === 'cancelled'));
+  assert.ok((await friend.call(listNotices)).items.some(({ data }) => data.type === 'cancelled'));
   assert.deepEqual((await friend.call(listFriends)).items, []);
   assert.deepEqual((await friend.call(listComments, about(scene.friendsMeet))).items, []);
   const empty = server.db.selectFrom('meets').select('id').where('id', '=', scene.emptyMeet.id);

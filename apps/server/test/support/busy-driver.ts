@@ -39,7 +39,7 @@ export async function busyDriver(server) {
   await driver.call(addVehiclePhoto, { params: { vehicleId: vehicle.id }, body });
   const zone = await driver.call(addZone, keyed({ body: { lat: 57, lng: 12, radius_m: 300 } }));
 
-  for (const other of [friend, former]) await befriend(driver, other);
+  for (const other of [friend, former]) await befriend(other, driver);
   await driver.call(removeFriend, on(former));
   const request = await driver.call(sendFriendRequest, { body: { username: asked.username } });
   await block(server, driver, blocked);
