@@ -11,7 +11,10 @@ export const test = base.extend({
   server: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
-      const server = await launchServer();
+      const server = await launchServer({
+        TERMS_URL: 'http://127.0.0.1/terms',
+        PRIVACY_URL: 'http://127.0.0.1/privacy',
+      });
       await provide(server);
       await server.stop();
     },

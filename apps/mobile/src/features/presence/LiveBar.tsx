@@ -6,7 +6,6 @@ import { useMe } from '../../session/queries';
 import { Button } from '../../ui/Button';
 import { Dot } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
-import { joinFacts } from '../../ui/format';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { themedStyles, TOUCH, useTheme } from '../../ui/theme';
@@ -53,8 +52,8 @@ function describe(
   if (!connected) return ['Sharing paused', 'Resumes with signal'];
   if (visibility === 'hidden') return ["You're hidden", AUDIENCE.hidden];
   if (inZone) return ['In a privacy zone', 'Nobody sees your pin'];
-  const until = Number.isFinite(endsAt) && `until ${clockTime(endsAt)}`;
-  return [SIGNAL[signal], joinFacts(AUDIENCE[visibility], until)];
+  const timed = signal === 'good' && Number.isFinite(endsAt);
+  return [timed ? `Live until ${clockTime(endsAt)}` : SIGNAL[signal], AUDIENCE[visibility]];
 }
 
 /** Always says whether I am live and who can see me. */

@@ -42,7 +42,7 @@ function Zones(): ReactNode {
   const [{ zones }, units] = [useMe(), useUnits()];
   return (
     <Section title="Privacy zones">
-      <Text tone="quiet">Around home or work. Inside one, nobody sees your pin.</Text>
+      <Text tone="quiet">Keep your pin hidden around home or work.</Text>
       {zones.map(({ id, radius_m }, index) => (
         <LinkRow
           key={id}
