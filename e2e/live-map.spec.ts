@@ -115,7 +115,7 @@ test("a pin opens the driver's build, contact line, Add friend and Navigate", as
   expect(await phone.page.evaluate(() => window.opened)).toContain('destination=57.70500,11.96000');
 
   socket.close();
-  await expect(phone.text('No longer on the map')).toBeVisible();
+  await expect(phone.text('Not on this map')).toBeVisible();
   await expect(phone.button('Navigate')).toBeDisabled();
 });
 

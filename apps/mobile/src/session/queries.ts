@@ -37,46 +37,57 @@ export function useRead<E extends Endpoint>(
 
 type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
 
+interface ListInput {
+  params?: Record<string, string>;
+  query?: object;
+}
+
 async function readPage<E extends Endpoint>(
   api: Api,
   endpoint: E,
-  query: object,
-  signal: AbortSignal,
+  input: ListInput & { signal: AbortSignal },
 ): Promise<Page<ItemOf<E>>> {
-  const input: object = { query, signal };
-  const page: unknown = await api.call(endpoint, ...([input] as InputArgs<E>));
+  const page: unknown = await api.call(endpoint, ...([input as object] as InputArgs<E>));
   return page as Page<ItemOf<E>>;
 }
 
 /** A list that loads its next page as it is scrolled. */
 export function useReadPages<E extends Endpoint>(
   endpoint: E,
-  query: Record<string, string>,
+  query: object,
+  { params, ...freshness }: Freshness & Pick<ListInput, 'params'> = {},
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const { api } = useAccount();
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint), 'pages', query],
+    queryKey: [...keyOf(endpoint), 'pages', query, params],
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor, signal }) =>
-      readPage(api, endpoint, { ...query, cursor }, signal),
+      readPage(api, endpoint, { params, query: { ...query, cursor }, signal }),
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...(freshness as object),
   });
+}
+
+/** For a list's `onEndReached`. */
+export function readOn({ hasNextPage, fetchNextPage }: UseInfiniteQueryResult<unknown>): void {
+  if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
 }
 
 /** Every page of a list that is sorted or grouped on the phone. */
 export function useReadAll<E extends Endpoint>(
   endpoint: E,
-  freshness?: Freshness,
+  { params, query, ...freshness }: Freshness & ListInput = {},
 ): UseQueryResult<ItemOf<E>[]> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: [...keyOf(endpoint), 'all'],
+    queryKey: [...keyOf(endpoint), 'all', query, params],
     async queryFn({ signal }) {
       const items: ItemOf<E>[] = [];
       let cursor: string | undefined;
       do {
-        const page = await readPage(api, endpoint, { cursor, limit: MAX_PAGE_SIZE }, signal);
+        const paged = { ...query, cursor, limit: MAX_PAGE_SIZE };
+        const page = await readPage(api, endpoint, { params, query: paged, signal });
         items.push(...page.items);
         cursor = page.next ?? undefined;
       } while (cursor);

@@ -1,7 +1,7 @@
 import type { VehicleType } from '@car-meet-map/contract/vehicles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row, Touchable } from './layout';
+import { Column, Row, Touchable } from './layout';
 import { Text } from './Text';
 import { themedStyles, TOUCH, useTheme } from './theme';
 
@@ -33,6 +33,27 @@ export function Chip({ label, role, selected, dot, onPress }: ChipProps): ReactN
   );
 }
 
+interface GroupProps {
+  role: 'radiogroup' | 'group';
+  label: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+export function ChipGroup({ role, label, hint, children }: GroupProps): ReactNode {
+  return (
+    <Column gap={4}>
+      <Text variant="label" tone="quiet">
+        {label}
+      </Text>
+      <Row role={role} aria-label={label} style={useStyles().group}>
+        {children}
+      </Row>
+      {hint && <Text variant="small">{hint}</Text>}
+    </Column>
+  );
+}
+
 export function Dot({ color, size }: { color: string; size: number }): ReactNode {
   return <View style={{ width: size, height: size, borderRadius: size, backgroundColor: color }} />;
 }
@@ -52,7 +73,8 @@ export function TypeTag({ type }: { type: VehicleType }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  target: { minHeight: TOUCH, justifyContent: 'center' },
+  group: { flexWrap: 'wrap', rowGap: 0, columnGap: 8 },
+  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: TOUCH,
@@ -63,7 +85,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.surface,
   },
   selected: { backgroundColor: theme.text, borderColor: theme.text },
-  text: { fontSize: 15 },
+  text: { fontSize: 15, flexShrink: 1 },
   selectedText: { color: theme.background },
   tag: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 7 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -26,15 +26,21 @@ export function Dialog({
   const styles = useStyles();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.scrim, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text variant="heading">{title}</Text>
-          {body && <Text tone="quiet">{body}</Text>}
-          {children}
-          <Button kind="plain" label={closeLabel} onPress={onClose} />
-        </ScrollView>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View style={[styles.scrim, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.dialog}
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="heading">{title}</Text>
+            {body && <Text tone="quiet">{body}</Text>}
+            {children}
+            <Button kind="plain" label={closeLabel} onPress={onClose} />
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -26,6 +26,10 @@ interface Props<Values extends FieldValues, Output> extends TextInputProps {
   label: string;
   /** Stands in for the label, which is then only read aloud. */
   icon?: Icon;
+  /** Leaves the label to the placeholder, and to screen readers. */
+  bare?: boolean;
+  /** For several lines: how many show at first. */
+  lines?: number;
   hint?: string;
   /** Shows a counter. Typing on is allowed, so that nothing is cut off unseen. */
   limit?: number;
@@ -34,7 +38,19 @@ interface Props<Values extends FieldValues, Output> extends TextInputProps {
 }
 
 export function Field<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
-  const { control, name, label, icon: Icon, hint, limit, accessory, style, ...input } = props;
+  const {
+    control,
+    name,
+    label,
+    icon: Icon,
+    bare,
+    lines,
+    hint,
+    limit,
+    accessory,
+    style,
+    ...input
+  } = props;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -46,7 +62,7 @@ export function Field<Values extends FieldValues, Output>(props: Props<Values, O
 
   return (
     <Column gap={6}>
-      {!Icon && (
+      {!Icon && !bare && (
         <Row style={styles.caption}>
           <Text variant="label" tone="quiet">
             {label}
@@ -69,7 +85,12 @@ export function Field<Values extends FieldValues, Output>(props: Props<Values, O
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           placeholderTextColor={theme.quiet}
-          style={[styles.input, style]}
+          multiline={lines !== undefined}
+          style={[
+            styles.input,
+            lines !== undefined && [styles.lines, { minHeight: 24 * (lines + 1) }],
+            style,
+          ]}
           {...input}
         />
         {accessory}
@@ -91,6 +112,7 @@ const useStyles = themedStyles((theme) => ({
   focused: { borderColor: theme.accentText },
   invalid: { borderColor: theme.error },
   icon: { marginLeft: 14, flexShrink: 0 },
+  lines: { paddingVertical: 12, textAlignVertical: 'top' },
   input: {
     flex: 1,
     minWidth: 0,

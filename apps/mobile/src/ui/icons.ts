@@ -1,6 +1,20 @@
 // One import each: the package's index would put every icon in the bundle.
 export type { LucideIcon as Icon } from 'lucide-react-native';
 export { default as BackIcon } from 'lucide-react-native/icons/arrow-left';
+export { default as MeetsIcon } from 'lucide-react-native/icons/calendar-days';
+export { default as FeedIcon } from 'lucide-react-native/icons/activity';
+export { default as AddToCalendarIcon } from 'lucide-react-native/icons/calendar-plus';
+export { default as ClockIcon } from 'lucide-react-native/icons/clock';
+export { default as HostIcon } from 'lucide-react-native/icons/user';
+export { default as KeyIcon } from 'lucide-react-native/icons/key-round';
+export { default as AnnounceIcon } from 'lucide-react-native/icons/megaphone';
+export { default as FlagIcon } from 'lucide-react-native/icons/flag';
+export { default as SendIcon } from 'lucide-react-native/icons/send-horizontal';
+export { default as BellIcon } from 'lucide-react-native/icons/bell';
+export { default as PingIcon } from 'lucide-react-native/icons/radio';
+export { default as QrIcon } from 'lucide-react-native/icons/qr-code';
+export { default as UpIcon } from 'lucide-react-native/icons/arrow-up';
+export { default as EditIcon } from 'lucide-react-native/icons/pencil';
 export { default as AtIcon } from 'lucide-react-native/icons/at-sign';
 export { default as BlockIcon } from 'lucide-react-native/icons/ban';
 export { default as CameraIcon } from 'lucide-react-native/icons/camera';

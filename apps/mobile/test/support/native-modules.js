@@ -40,3 +40,15 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
 // The bottom sheet draws a warning about its own hooks with every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(async () => {}),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[test]' })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+}));

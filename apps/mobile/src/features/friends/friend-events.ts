@@ -1,28 +1,23 @@
-import { friendsChannel, listFriendRequests, listFriends } from '@car-meet-map/contract/friends';
+import { listFeed } from '@car-meet-map/contract/feed';
+import {
+  friendsChannel,
+  listFriendRequests,
+  listFriends,
+  listSuggestions,
+} from '@car-meet-map/contract/friends';
+import { countUnreadNotices, listNotices } from '@car-meet-map/contract/notices';
+import { listPings } from '@car-meet-map/contract/pings';
+import { search } from '@car-meet-map/contract/search';
 import { getProfile } from '@car-meet-map/contract/users';
-import { useEffect } from 'react';
-import { useAccount } from '../../session/account';
-import { keyOf } from '../../session/queries';
+import { useRefreshOn } from '../../session/refresh';
 
 /** What a change of friendship makes out of date. */
-export const FRIENDSHIPS = [listFriends, listFriendRequests, getProfile];
+export const FRIENDSHIPS = [listFriends, listFriendRequests, listSuggestions, getProfile, search];
 
-/** A burst of events, such as a crew going live together, costs one refresh. */
-const GATHER_MS = 200;
+const FROM_FRIENDS = [listFeed, listPings, listNotices, countUnreadNotices];
 
 export function useFriendEvents(): void {
-  const { socket, queries } = useAccount();
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = socket.on(friendsChannel, () => {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        for (const read of FRIENDSHIPS) void queries.invalidateQueries({ queryKey: keyOf(read) });
-      }, GATHER_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [socket, queries]);
+  useRefreshOn(friendsChannel, ({ event }) =>
+    event === 'ONLINE' ? [listFriends] : [...FRIENDSHIPS, ...FROM_FRIENDS],
+  );
 }

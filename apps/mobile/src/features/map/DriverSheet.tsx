@@ -25,9 +25,7 @@ export function DriverSheet({ userId, onClose }: { userId: string; onClose(): vo
   const query = useRead(getProfile, { params: { userId } });
   const distance = useDistanceTo(pin);
   const driver = query.data ?? pin;
-  const facts = pin
-    ? joinFacts('Live now', distance && `${distance} away`)
-    : 'No longer on the map';
+  const facts = pin ? joinFacts('Live now', distance && `${distance} away`) : 'Not on this map';
 
   return (
     <Sheet label="Driver" onClose={onClose}>

@@ -1,4 +1,5 @@
 import type { LatLng } from '@car-meet-map/contract/geometry';
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,10 +7,11 @@ import { useStore } from 'zustand';
 import { MapView } from '../../platform/map/MapView';
 import { useAccount } from '../../session/account';
 import { useServerConfig } from '../../session/queries';
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { countOf } from '../../ui/format';
 import { CloseIcon, ListIcon, LocateIcon } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
+import { SearchField, useSearch } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide, useTheme } from '../../ui/theme';
@@ -19,8 +21,11 @@ import { ProfileButton } from '../profile/ProfileButton';
 import { useMapCamera } from './camera';
 import { DriverList } from './DriverList';
 import { DriverSheet } from './DriverSheet';
+import { InView } from './InView';
 import { useLiveMap, useMapChoice } from './live-map-context';
 import { MapNotices } from './MapNotices';
+import { MapSearchResults } from './MapSearchResults';
+import { MEET_MARKER, useMeetMarkers } from './meets-in-view';
 import { usePinArt } from './pin-art';
 import { TopShade } from './TopShade';
 import { TypeChips } from './TypeChips';
@@ -34,20 +39,24 @@ const LIST_FROM_ZOOM = 16;
 export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode {
   const [{ api }, { demo, map }] = [useAccount(), useServerConfig()];
   const [liveMap, presence] = [useLiveMap(), usePresence()];
-  const { ref, initial, showMe, zoomIn } = useMapCamera();
+  const { ref, initial, showMe, showPlace, zoomIn } = useMapCamera();
   const [theme, styles, wide, insets] = [useTheme(), useStyles(), useIsWide(), useSafeAreaInsets()];
   const selectedId = useMapChoice((choices) => choices.selectedId);
   const [list, setList] = useState<{ only?: string[] }>();
 
+  const search = useSearch();
+
+  useMeetMarkers(visible);
   const art = usePinArt();
   useEffect(() => (visible ? liveMap.run(art) : undefined), [visible, liveMap, art]);
 
   function closeSheets(): void {
-    liveMap.select(undefined);
+    liveMap.choices.setState({ selectedId: undefined, found: undefined });
     setList(undefined);
   }
 
   function openMarker(id: string): void {
+    if (id.startsWith(MEET_MARKER)) return router.push(`/m/${id.slice(MEET_MARKER.length)}`);
     const crowd = liveMap.crowd(id);
     if (!crowd) return;
     closeSheets();
@@ -58,7 +67,7 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
   }
 
   function pressMap(place: LatLng): void {
-    if (selectedId || list) closeSheets();
+    if (selectedId || list || liveMap.choices.getState().found) closeSheets();
     else if (presence.state.getState().droppedPin) presence.dropPin(place);
   }
 
@@ -88,17 +97,26 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
       />
       {!wide && <TopShade height={insets.top + 170} />}
       <View style={[styles.overlay, { top: insets.top + 12 }]}>
-        {!wide && (
-          <Row style={styles.header}>
-            <ListButton onPress={() => (liveMap.select(undefined), setList({}))} />
-            <ProfileButton />
-          </Row>
+        <Row gap={10} style={styles.header}>
+          <Column grow>
+            <SearchField label="Drivers, meets, places" search={search} />
+          </Column>
+          {!wide && <ProfileButton />}
+        </Row>
+        {search.q === '' ? (
+          <>
+            <TypeChips />
+            <Column gap={6} style={styles.notices}>
+              <MapNotices onDropPin={dropPinInDemoCity} />
+            </Column>
+          </>
+        ) : (
+          <View style={{ maxWidth: CONTROLS_WIDTH }}>
+            <MapSearchResults q={search.q} onShow={showPlace} onChosen={search.clear} />
+          </View>
         )}
-        <TypeChips />
-        <Column gap={6} style={styles.notices}>
-          <MapNotices onDropPin={dropPinInDemoCity} />
-        </Column>
       </View>
+      {!wide && <ListButton onPress={() => (liveMap.select(undefined), setList({}))} />}
       <Row gap={10} style={styles.controls}>
         <LiveBar onGoLive={() => void goLive()} />
         <IconButton
@@ -113,10 +131,10 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
         {list && !selectedId && (
           <Sheet label="Drivers" onClose={closeSheets}>
             <Row style={styles.spread}>
-              <Text variant="heading">{list.only ? 'On this spot' : 'Live in view'}</Text>
+              <Text variant="heading">{list.only ? 'On this spot' : 'In view'}</Text>
               <IconButton plain icon={CloseIcon} label="Close" onPress={closeSheets} />
             </Row>
-            <DriverList only={list.only} />
+            {list.only ? <DriverList only={list.only} /> : <InView />}
           </Sheet>
         )}
       </View>
@@ -125,16 +143,16 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
 }
 
 function ListButton({ onPress }: { onPress(): void }): ReactNode {
+  const styles = useStyles();
   const drivers = countOf(
     useStore(useLiveMap().drivers, (pins) => pins.length),
     'driver',
   );
   return (
-    <Button
-      compact
+    <IconButton
       icon={ListIcon}
       label={`${drivers} in view`}
-      style={useStyles().floating}
+      style={[styles.floating, styles.locate, styles.list]}
       onPress={onPress}
     />
   );
@@ -147,11 +165,12 @@ const FULL_WIDTH = { ...SEE_THROUGH, position: 'absolute', left: 0, right: 0 } a
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, overflow: 'hidden' },
   overlay: { ...FULL_WIDTH, gap: 6 },
-  header: { ...SEE_THROUGH, justifyContent: 'space-between', paddingHorizontal: GUTTER },
+  header: { ...SEE_THROUGH, maxWidth: CONTROLS_WIDTH, paddingHorizontal: GUTTER },
   notices: { ...SEE_THROUGH, maxWidth: CONTROLS_WIDTH, paddingHorizontal: GUTTER },
   controls: { ...FULL_WIDTH, bottom: GUTTER, maxWidth: CONTROLS_WIDTH, paddingHorizontal: GUTTER },
   floating: { borderWidth: 1, borderColor: theme.line, backgroundColor: theme.surface },
   locate: { width: BAR_HEIGHT, height: BAR_HEIGHT },
+  list: { position: 'absolute', right: GUTTER, bottom: GUTTER + BAR_HEIGHT + 10 },
   sheets: { ...FULL_WIDTH, top: 0, bottom: 0 },
   sideSheets: { left: 'auto', right: GUTTER, width: PANEL_WIDTH },
   spread: { justifyContent: 'space-between' },

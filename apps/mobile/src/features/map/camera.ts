@@ -8,6 +8,7 @@ import { usePresence, usePresenceState } from '../presence/presence-context';
 import { useLiveMap, useMapChoice } from './live-map-context';
 
 const NEIGHBOURHOOD_ZOOM = 13;
+const STREET_ZOOM = 15;
 const SHEET_SHARE_OF_WINDOW = 0.42;
 
 interface MapCamera {
@@ -16,6 +17,7 @@ interface MapCamera {
   /** Now, or as soon as there is a position. */
   showMe(): void;
   zoomIn(place: LatLng, levels: number): void;
+  showPlace(place: LatLng): void;
 }
 
 /** Moves the map to me, and to a driver who is selected. */
@@ -52,6 +54,7 @@ export function useMapCamera(): MapCamera {
     ref,
     initial,
     showMe,
+    showPlace: (place) => ref.current?.flyTo({ ...place, zoom: STREET_ZOOM }),
     zoomIn: (place, levels) => ref.current?.flyTo({ ...place, zoom: zoom() + levels }),
   };
 }

@@ -5,6 +5,7 @@ import {
   boxWidthDegrees,
   normalizeBox,
   type BBox,
+  type LatLng,
 } from '@car-meet-map/contract/geometry';
 import { presenceChannel, unwatchBox, watchBox, type Pin } from '@car-meet-map/contract/presence';
 import type { VehicleType } from '@car-meet-map/contract/vehicles';
@@ -27,6 +28,8 @@ export interface Choices {
   types: VehicleType[];
   viewport?: Viewport;
   selectedId?: string;
+  /** A place that was searched for. */
+  found?: LatLng;
 }
 
 /**
@@ -36,6 +39,8 @@ export interface Choices {
 export class LiveMap {
   readonly choices = createStore<Choices>(() => ({ types: [] }));
   readonly markers = createStore<Marker[]>(() => []);
+  /** What stands still, such as meets. Drawn over the drivers, who gather on top of it. */
+  readonly landmarks = createStore<Marker[]>(() => []);
   /** The pins that pass the filter and are in view, and the selected one. Changes once a second. */
   readonly drivers = createStore<Pin[]>(() => []);
 
@@ -62,6 +67,7 @@ export class LiveMap {
         this.#redraw(0);
       }),
       this.#presence.state.subscribe(() => this.#redraw()),
+      this.landmarks.subscribe(() => this.#redraw()),
     ];
     this.#redraw(0);
     return () => {
@@ -116,7 +122,7 @@ export class LiveMap {
     const art = this.#art;
     if (!art) return;
 
-    const { selectedId } = this.choices.getState();
+    const { selectedId, found } = this.choices.getState();
     const markers: Marker[] = [];
     let gliding = false;
     for (const [id, { lat, lng, count }] of this.#crowds) {
@@ -138,6 +144,8 @@ export class LiveMap {
         drawing: art.me(sharing === 'live'),
       });
 
+    markers.push(...this.landmarks.getState());
+    if (found) markers.push({ id: 'found', ...found, drawing: art.flag('Here') });
     this.markers.setState(markers, true);
     if (gliding || this.#regroupAt < Infinity) this.#redraw();
   }

@@ -78,6 +78,28 @@ export class PinArt {
     ]);
   }
 
+  /** A label with a flag, such as a meet's time. */
+  flag(label: string, live = false): Drawing {
+    const { accent, onAccent, background } = this.#theme;
+    const [fill, ink] = live ? [this.#theme.live, background] : [accent, onAccent];
+    const width = 40 + label.length * 7.5;
+    const pole = 14 - width / 2;
+    return this.#once(`flag ${label} ${live}`, Math.ceil(width) + 4, () => [
+      { kind: 'pill', width: width + 4, height: 34, fill: background },
+      { kind: 'pill', width, height: 30, fill },
+      { kind: 'pill', width: 2, height: 15, fill: ink, x: pole },
+      ...[-5.5, -3.5, -1.5].map((y): Shape => ({
+        kind: 'pill',
+        width: 10,
+        height: 3,
+        fill: ink,
+        x: pole + 5,
+        y,
+      })),
+      { ...words(label, 17, ink), x: 9 },
+    ]);
+  }
+
   me(live: boolean): Drawing {
     const color = live ? this.#theme.live : this.#theme.me;
     return this.#once(`me ${live}`, 46, () => [

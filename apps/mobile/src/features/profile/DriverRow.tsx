@@ -10,11 +10,13 @@ interface Props {
   detail: string;
   online?: boolean;
   onPress(): void;
+  /** At the end of the row, and pressed with it. */
+  mark?: ReactNode;
   /** Buttons at the end of the row. */
   children?: ReactNode;
 }
 
-export function DriverRow({ driver, detail, online, onPress, children }: Props): ReactNode {
+export function DriverRow({ driver, detail, online, onPress, mark, children }: Props): ReactNode {
   const about = joinFacts(driver.simulated && 'Simulated', detail);
   return (
     <Row gap={6}>
@@ -31,6 +33,7 @@ export function DriverRow({ driver, detail, online, onPress, children }: Props):
             </Text>
             <Text variant="small">{about}</Text>
           </Column>
+          {mark}
         </Row>
       </Touchable>
       {children}

@@ -12,10 +12,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { useWrite, type Failure } from '../../session/writes';
-import { Chip } from '../../ui/Chip';
+import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field, submitter } from '../../ui/Field';
 import { Column, Row } from '../../ui/layout';
-import { ErrorText, Text } from '../../ui/Text';
+import { ErrorText } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
 /** What a change to the garage makes out of date. */
@@ -98,14 +98,7 @@ export function VehicleFields({ form: { control } }: { form: Form }): ReactNode 
         autoCorrect={false}
       />
       <Column gap={4}>
-        <Text variant="label" tone="quiet">
-          Type
-        </Text>
-        <Row
-          role="radiogroup"
-          aria-label="Type"
-          style={{ flexWrap: 'wrap', rowGap: 0, columnGap: 8 }}
-        >
+        <ChipGroup role="radiogroup" label="Type">
           {VEHICLE_TYPES.map((type) => (
             <Chip
               key={type}
@@ -116,7 +109,7 @@ export function VehicleFields({ form: { control } }: { form: Form }): ReactNode 
               onPress={() => field.onChange(type)}
             />
           ))}
-        </Row>
+        </ChipGroup>
         <ErrorText>{fieldState.error?.message}</ErrorText>
       </Column>
       <Field
@@ -124,8 +117,7 @@ export function VehicleFields({ form: { control } }: { form: Form }): ReactNode 
         name="mods"
         label="Modifications"
         hint="Optional. One to a line."
-        multiline
-        style={{ minHeight: 100, paddingVertical: 12, textAlignVertical: 'top' }}
+        lines={3}
       />
     </>
   );

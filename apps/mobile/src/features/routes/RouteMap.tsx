@@ -1,15 +1,9 @@
-import { boxAround, type LatLng } from '@car-meet-map/contract/geometry';
+import { boxAround, type BBox, type LatLng } from '@car-meet-map/contract/geometry';
 import { boundsOf, fromPosition } from '@car-meet-map/contract/paths';
 import type { LineString } from 'geojson';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { createStore } from 'zustand';
-import { MapView } from '../../platform/map/MapView';
-import type { Camera, MapHandle, Marker, Viewport } from '../../platform/map/types';
-import { useAccount } from '../../session/account';
-import { useServerConfig } from '../../session/queries';
-import { useTheme } from '../../ui/theme';
-import { useLiveMap } from '../map/live-map-context';
+import { useMemo, type ReactNode } from 'react';
+import type { Viewport } from '../../platform/map/types';
+import { InsetMap } from '../map/InsetMap';
 import { usePinArt } from '../map/pin-art';
 
 const SHARE_OF_WINDOW = 0.4;
@@ -28,19 +22,16 @@ interface Props {
   onMapPress?(place: LatLng): void;
 }
 
-export function RouteMap({ stops, path, dot, highlighted, fitKey, ...events }: Props): ReactNode {
-  const [{ api }, { map }, theme, art] = [useAccount(), useServerConfig(), useTheme(), usePinArt()];
-  const { choices } = useLiveMap();
-  const ref = useRef<MapHandle>(null);
-  const [markers] = useState(() => createStore<Marker[]>(() => []));
-  const [initial] = useState<Camera>(() => ({
-    ...(choices.getState().viewport ?? map.home),
-    ...stops[0],
-  }));
-  const [ready, setReady] = useState(false);
-  const height = useWindowDimensions().height * SHARE_OF_WINDOW;
-
-  useEffect(() => {
+export function RouteMap({
+  stops,
+  path,
+  dot,
+  highlighted,
+  onStopPress,
+  ...rest
+}: Props): ReactNode {
+  const art = usePinArt();
+  const markers = useMemo(() => {
     const numbered = stops.map(({ lat, lng }, index) => ({
       id: String(index),
       lat,
@@ -48,37 +39,25 @@ export function RouteMap({ stops, path, dot, highlighted, fitKey, ...events }: P
       drawing: art.stop(index + 1, index === highlighted),
     }));
     // Reversed, so that the start of a loop lies over its end.
-    markers.setState(
-      [...numbered.reverse(), ...(dot ? [{ id: 'dot', ...dot, drawing: art.me(false) }] : [])],
-      true,
-    );
-  }, [markers, art, stops, dot, highlighted]);
+    return [...numbered.reverse(), ...(dot ? [{ id: 'dot', ...dot, drawing: art.me(false) }] : [])];
+  }, [art, stops, dot, highlighted]);
 
-  const fit = useEffectEvent(() => {
-    const start = stops[0] ?? (path?.coordinates[0] && fromPosition(path.coordinates[0]));
-    if (!start) return;
-    const [west, south, east, north] = boxAround(start, SMALLEST_VIEW_M);
+  function bounds(): BBox | undefined {
+    if (!stops[0]) return undefined;
+    const [west, south, east, north] = boxAround(stops[0], SMALLEST_VIEW_M);
     const corners = [[west, south], [east, north], ...(path?.coordinates ?? [])].map(fromPosition);
-    ref.current?.fit(boundsOf([...stops, ...corners]));
-  });
-  useEffect(() => void (ready && fit()), [ready, fitKey]);
+    return boundsOf([...stops, ...corners]);
+  }
 
   return (
-    <View style={{ height, overflow: 'hidden' }}>
-      <MapView
-        ref={ref}
-        styleUrl={api.url(map.styles[theme.name])}
-        initialCamera={initial}
-        markers={markers}
-        path={path ?? undefined}
-        insetBottom={4}
-        onViewportChange={(viewport) => {
-          setReady(true);
-          events.onViewportChange?.(viewport);
-        }}
-        onMarkerPress={(id) => id !== 'dot' && events.onStopPress?.(Number(id))}
-        onMapPress={events.onMapPress}
-      />
-    </View>
+    <InsetMap
+      shareOfWindow={SHARE_OF_WINDOW}
+      markers={markers}
+      path={path ?? undefined}
+      start={stops[0]}
+      bounds={bounds}
+      onMarkerPress={(id) => id !== 'dot' && onStopPress?.(Number(id))}
+      {...rest}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ConnectionBanner, Loaded } from '../../session/feedback';
-import { useReadPages } from '../../session/queries';
+import { readOn, useReadPages } from '../../session/queries';
 import { useUnits } from '../../session/units';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -76,9 +76,7 @@ export function RoutesScreen(): ReactNode {
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => <RouteCard route={item} />}
               estimatedItemSize={104}
-              onEndReached={() =>
-                void (routes.hasNextPage && routes.fetchNextPage({ cancelRefetch: false }))
-              }
+              onEndReached={() => readOn(routes)}
               style={{ flex: 1 }}
             />
           )

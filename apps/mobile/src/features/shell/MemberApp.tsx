@@ -6,12 +6,15 @@ import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { useFriendEvents } from '../friends/friend-events';
 import { LiveMapProvider } from '../map/live-map-context';
 import { MapScreen } from '../map/MapScreen';
+import { Alerts } from '../notices/Alerts';
+import { usePushes } from '../notices/push-registration';
 import { PresenceProvider } from '../presence/presence-context';
 
 export function MemberApp(): ReactNode {
   const [styles, wide] = [useStyles(), useIsWide()];
   useOpenSocket();
   useFriendEvents();
+  usePushes();
   return (
     <PresenceProvider>
       <LiveMapProvider>
@@ -20,6 +23,7 @@ export function MemberApp(): ReactNode {
             <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
           </View>
           {wide && <MapScreen />}
+          <Alerts />
         </View>
       </LiveMapProvider>
     </PresenceProvider>

@@ -1,9 +1,10 @@
 import { listFriendRequests } from '@car-meet-map/contract/friends';
+import { countUnreadNotices } from '@car-meet-map/contract/notices';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReadAll } from '../../session/queries';
-import { FriendsIcon, MapIcon, RouteIcon, type Icon } from '../../ui/icons';
+import { useRead, useReadAll } from '../../session/queries';
+import { FeedIcon, FriendsIcon, MapIcon, MeetsIcon, RouteIcon, type Icon } from '../../ui/icons';
 import { FONTS, useTheme } from '../../ui/theme';
 
 const BAR_HEIGHT = 60;
@@ -14,6 +15,7 @@ export function TabsLayout(): ReactNode {
   const waiting = useReadAll(listFriendRequests).data?.filter(
     ({ direction }) => direction === 'incoming',
   );
+  const unread = useRead(countUnreadNotices).data?.count;
 
   const tab = (title: string, Icon: Icon): object => ({
     title,
@@ -42,10 +44,15 @@ export function TabsLayout(): ReactNode {
       }}
     >
       <Tabs.Screen name="index" options={tab('Map', MapIcon)} />
+      <Tabs.Screen name="meets" options={tab('Meets', MeetsIcon)} />
       <Tabs.Screen name="routes" options={tab('Routes', RouteIcon)} />
       <Tabs.Screen
         name="friends"
         options={{ ...tab('Friends', FriendsIcon), tabBarBadge: waiting?.length || undefined }}
+      />
+      <Tabs.Screen
+        name="feed"
+        options={{ ...tab('Feed', FeedIcon), tabBarBadge: unread || undefined }}
       />
     </Tabs>
   );

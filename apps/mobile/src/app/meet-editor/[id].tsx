@@ -1,0 +1,1 @@
+export { MeetEditorScreen as default } from '../../features/meets/MeetEditorScreen';

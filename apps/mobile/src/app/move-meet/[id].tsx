@@ -1,0 +1,1 @@
+export { MoveMeetScreen as default } from '../../features/meets/MoveMeetScreen';

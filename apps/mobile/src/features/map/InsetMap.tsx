@@ -1,0 +1,66 @@
+import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { createStore } from 'zustand';
+import { MapView } from '../../platform/map/MapView';
+import type { Camera, MapHandle, MapViewProps, Marker } from '../../platform/map/types';
+import { useAccount } from '../../session/account';
+import { useServerConfig } from '../../session/queries';
+import { useTheme } from '../../ui/theme';
+import { useLiveMap } from './live-map-context';
+
+type Passed = 'path' | 'onViewportChange' | 'onMarkerPress' | 'onMapPress';
+
+interface Props extends Partial<Pick<MapViewProps, Passed>> {
+  shareOfWindow: number;
+  markers: Marker[];
+  /** Where it opens, if not where the main map is. */
+  start?: LatLng;
+  /** Shown when the map opens, and again each time `fitKey` changes. */
+  bounds(): BBox | undefined;
+  fitKey?: unknown;
+}
+
+/** The map at the top of a screen that is about one meet or route. It shows no drivers. */
+export function InsetMap(props: Props): ReactNode {
+  const { shareOfWindow, markers, start, bounds, fitKey, onViewportChange, ...rest } = props;
+  const [{ api }, { map }, theme, { choices }] = [
+    useAccount(),
+    useServerConfig(),
+    useTheme(),
+    useLiveMap(),
+  ];
+  const ref = useRef<MapHandle>(null);
+  const [store] = useState(() => createStore<Marker[]>(() => []));
+  const [initial] = useState<Camera>(() => ({
+    ...(choices.getState().viewport ?? map.home),
+    ...start,
+  }));
+  const [ready, setReady] = useState(false);
+  const height = useWindowDimensions().height * shareOfWindow;
+
+  useEffect(() => store.setState(markers, true), [store, markers]);
+
+  const fit = useEffectEvent(() => {
+    const box = bounds();
+    if (box) ref.current?.fit(box);
+  });
+  useEffect(() => void (ready && fit()), [ready, fitKey]);
+
+  return (
+    <View style={{ height, overflow: 'hidden' }}>
+      <MapView
+        ref={ref}
+        styleUrl={api.url(map.styles[theme.name])}
+        initialCamera={initial}
+        markers={store}
+        insetBottom={4}
+        onViewportChange={(viewport) => {
+          setReady(true);
+          onViewportChange?.(viewport);
+        }}
+        {...rest}
+      />
+    </View>
+  );
+}
