@@ -43,18 +43,34 @@ export async function openPhone(
           });
       });
 
+  const markerIds = async () => [...new Set((await markers()).map(({ id }) => id))];
+  const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+  const field = (name) => page.getByRole('textbox', { name, exact: true });
+
   return {
     page,
     context,
     errors,
     markers,
-    pinIds: async () =>
-      [...new Set((await markers()).map(({ id }) => id))].filter((id) => id !== 'me'),
-    button: (name) => page.getByRole('button', { name, exact: typeof name === 'string' }),
-    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    pinIds: async () => (await markerIds()).filter((id) => !/^(me$|meet )/.test(id)),
+    meetIds: async () => (await markerIds()).flatMap((id) => /^meet (.*)/.exec(id)?.[1] ?? []),
+    button,
+    field,
     text: (words) => page.getByText(words).filter({ visible: true }),
     tab: (name) => page.getByRole('tab', { name }).click(),
     driveTo: (place) => context.setGeolocation(coordinates(place)),
+
+    /** From the sign-in screen through onboarding, skipping what is optional. */
+    async signUp(server, username) {
+      const email = `${username}@example.com`;
+      await field('Email').fill(email);
+      await button('Email me a code').click();
+      await field('Code').waitFor();
+      await field('Code').fill(server.codeFor(email));
+      await button('Sign in').click();
+      await field('Username').fill(username);
+      for (const step of ['Continue', 'Skip for now', 'Not now']) await button(step).click();
+    },
 
     async tapMarker(wanted) {
       await page.waitForFunction(() => !document.querySelector('[data-testid=map]').map.isMoving());
