@@ -20,6 +20,7 @@ const SUITES = {
   quick: () => nodeTests('packages/*/test/*.test.ts', serverTests('{access,presence,sign-in}')),
   packages: () => nodeTests('packages/*/test/*.test.ts'),
   server: () => nodeTests(serverTests('*')),
+  cluster: () => nodeTests(serverTests('cluster/*')),
   extracts: () => nodeTests(serverTests('extracts/*')),
   phone: () => inApp('jest'),
   browser() {
@@ -42,7 +43,8 @@ if (unknown)
   giveUp(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
 
 ensurePackages();
-if (values.postgres) process.env.TEST_DATABASE_URL = await startPostgres();
+if (values.postgres || chosen.includes('cluster'))
+  process.env.TEST_DATABASE_URL = await startPostgres();
 const failed = chosen.filter((name) => {
   announce(`Tests: ${name}`);
   return !SUITES[name]();

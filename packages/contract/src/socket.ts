@@ -46,6 +46,9 @@ export function channel<Event extends object>(name: string): Channel<Event> {
   return { name, message: (event) => ({ channel: name, ...event }) };
 }
 
+/** The server may have missed events, as after a break between its processes. Read afresh. */
+export const linkChannel = channel<{ event: 'MISSED' }>('link');
+
 /** Messages about the connection itself. */
 export type ControlMessage =
   | { type: 'ready' }

@@ -1,5 +1,6 @@
 import { Api } from '@car-meet-map/client/api';
 import { LiveSocket, type SocketStatus } from '@car-meet-map/client/socket';
+import { linkChannel } from '@car-meet-map/contract/socket';
 import { ApiError } from '@car-meet-map/contract/errors';
 import {
   focusManager,
@@ -78,6 +79,7 @@ export function useOpenSocket(): void {
     const subscriptions = [
       onForegroundChange((inForeground) => (inForeground ? socket.open() : socket.close())),
       onlineManager.subscribe(() => socket.reconnect()),
+      socket.on(linkChannel, () => void queries.invalidateQueries()),
       socket.onStatus((status) => {
         if (status === 'signed_out') forget();
         // Events that were missed are not sent again.

@@ -23,7 +23,11 @@ import { zonesFeature } from '../features/zones/feature.ts';
 import { bundledRegion } from '../geo/bundled.ts';
 import { regionsFolder } from '../geo/install.ts';
 import { Regions } from '../geo/regions.ts';
+import { topic } from '../services/bus.ts';
 import type { Settings } from './settings.ts';
+
+/** One process runs the sweep, and all must look for new regions. */
+const regionsDue = topic<object>('regions.due');
 
 export async function createFeatures(
   context: Context,
@@ -32,10 +36,11 @@ export async function createFeatures(
 ): Promise<Feature[]> {
   const regions = new Regions(await bundledRegion(console.log), regionsFolder(settings.DATA_DIR));
   await regions.refresh();
+  context.bus.subscribe(regionsDue, () => regions.refresh());
   const live = new LiveDrivers(context);
   const places = new Places(context, regions);
   return [
-    { sweep: () => regions.refresh(), stop: () => regions.close() },
+    { sweep: () => context.bus.publish(regionsDue, {}), stop: () => regions.close() },
     systemFeature(context, () => ({
       public_url: context.publicUrl,
       demo,

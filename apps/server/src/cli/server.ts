@@ -14,6 +14,7 @@ import { createHttpApp } from '../http/server.ts';
 import { OperatorError } from '../operator-error.ts';
 import { localBus } from '../services/bus.ts';
 import { systemClock, type Clock } from '../services/clock.ts';
+import { openCluster } from '../services/cluster/cluster.ts';
 import { expoPushSender } from '../services/expo-push.ts';
 import { filesFolder, folderStore } from '../services/files.ts';
 import { JobQueue, type Job } from '../services/jobs.ts';
@@ -67,6 +68,12 @@ export async function startServer(
   if (!settings.DATABASE_URL) started.use(await offerSnapshots(database.db, settings.DATA_DIR));
 
   const context = createContext(settings, options, database, publicUrlOf(settings, port));
+  const cluster = await openCluster(settings, context.log);
+  if (cluster) {
+    started.defer(() => cluster.leave());
+    context.bus = cluster.bus;
+    context.relay = cluster.relay;
+  }
   const features = await createFeatures(context, settings, options.demo ?? false);
   for (const feature of features) started.defer(() => feature.stop?.());
 
@@ -87,6 +94,7 @@ export async function startServer(
     sentryDsn: settings.SENTRY_DSN,
     onReply: metrics?.countReply,
   });
+  await cluster?.join();
   server.removeAllListeners('request').on('request', (request, response) => {
     app.routing(request, response);
   });

@@ -43,6 +43,11 @@ const schema = object({
     .transform((path: string) => resolve(path))
     .default(() => envPaths('car-meet-map', { suffix: '' }).data),
   DATABASE_URL: url('postgres', 'postgresql'),
+  NATS_URL: url('nats', 'tls').test(
+    'shared',
+    'NATS_URL needs DATABASE_URL too: processes cannot share the embedded database',
+    (value, { parent }) => !value || Boolean(parent.DATABASE_URL),
+  ),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: string().matches(/\S@\S/, 'MAIL_FROM must hold an email address'),
   TERMS_URL: url('http', 'https'),

@@ -4,6 +4,8 @@ import type { Db } from './schema.ts';
 export interface Tx {
   /** Use only this handle until the work returns: the embedded database has one connection. */
   db: Db;
+  /** Runs after the work, as part of the transaction. */
+  beforeCommit(step: () => Promise<unknown>): void;
   /** Runs once the changes are committed, and before the caller is answered. */
   afterCommit(effect: () => unknown): void;
 }
@@ -14,9 +16,16 @@ export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Re
 export function transactOn(db: Db, onEffectFailed: (error: unknown) => void): Transact {
   return async (work) => {
     const effects: (() => unknown)[] = [];
-    const result = await db
-      .transaction()
-      .execute((trx) => work({ db: trx, afterCommit: (effect) => void effects.push(effect) }));
+    const result = await db.transaction().execute(async (trx) => {
+      const lastSteps: (() => Promise<unknown>)[] = [];
+      const outcome = await work({
+        db: trx,
+        beforeCommit: (step) => void lastSteps.push(step),
+        afterCommit: (effect) => void effects.push(effect),
+      });
+      for (const step of lastSteps) await step();
+      return outcome;
+    });
     for (const effect of effects) {
       try {
         await effect();

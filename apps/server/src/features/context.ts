@@ -2,6 +2,7 @@ import type { Db } from '../db/schema.ts';
 import type { Transact } from '../db/transaction.ts';
 import type { Bus } from '../services/bus.ts';
 import type { Clock } from '../services/clock.ts';
+import type { Relay } from '../services/cluster/relay.ts';
 import type { FileStore } from '../services/files.ts';
 import type { JobQueue } from '../services/jobs.ts';
 import type { Limits } from '../services/limits.ts';
@@ -16,6 +17,8 @@ export interface Context {
   clock: Clock;
   log: Log;
   bus: Bus;
+  /** Only where there are other processes. */
+  relay?: Relay;
   jobs: JobQueue;
   limits: Limits;
   mailer: Mailer;

@@ -7,7 +7,7 @@ import type { Context } from './context.ts';
 export const driversChanged = topic<{ userIds: string[] }>('drivers.changed');
 
 /** A driver who is not hidden has gone live, or is back after losing signal. */
-export const cameOnline = topic<{ userId: string }>('drivers.online');
+export const cameOnline = topic<{ userId: string }>('drivers.online', { local: true });
 
 /** Closes these devices' sockets. */
 export const sessionsEnded = topic<{ userId: string; sessionIds: string[] }>('sessions.ended');
@@ -18,7 +18,7 @@ export const messageForUsers = topic<{ userIds: string[]; message: ChannelMessag
 );
 
 export function announceDriverChange({ bus }: Context, tx: Tx, ...userIds: string[]): void {
-  tx.afterCommit(() => bus.publish(driversChanged, { userIds }));
+  bus.revoke(tx, driversChanged, { userIds });
 }
 
 export function tellUsers(

@@ -8,6 +8,7 @@ import type { Context } from '../features/context.ts';
 import type { EndpointHandler } from '../features/feature.ts';
 import { sendError } from './errors.ts';
 import { serveOpenApi } from './openapi.ts';
+import { requestCountStore } from './request-counts.ts';
 import { addRoutes } from './routes.ts';
 import { addSecurityHeaders, type OutsideHosts } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
@@ -52,7 +53,7 @@ export async function createHttpApp(
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after'],
   });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, { global: false, store: requestCountStore(context) });
   const countRequest = app.createRateLimit({
     max: REQUESTS_PER_ADDRESS_PER_MINUTE,
     timeWindow: MINUTE,

@@ -15,6 +15,7 @@ import { messageForUsers, sessionsEnded } from '../features/events.ts';
 import { onMessage, type MessageHandler } from '../features/feature.ts';
 import type { SocketConnection } from './connection.ts';
 import { Peer, type PeerHost } from './peer.ts';
+import { recoverAfterBreaks } from './recovery.ts';
 
 const CHECK_INTERVAL_MS = 20 * SECOND;
 const MAX_SOCKETS_PER_USER = 20;
@@ -55,6 +56,10 @@ export class SocketGateway {
       for (const peer of this.#peers) peer.check();
     }, CHECK_INTERVAL_MS);
 
+    recoverAfterBreaks(context, {
+      all: () => [...this.#byUser.values()].flat(),
+      signOut: ({ userId, sessionId }) => this.#signOut(userId, [sessionId]),
+    });
     context.bus.subscribe(sessionsEnded, ({ userId, sessionIds }) => {
       this.#signOut(userId, sessionIds);
     });

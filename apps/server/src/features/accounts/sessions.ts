@@ -1,4 +1,6 @@
 import { DAY, HOUR } from '@car-meet-map/contract/time';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema.ts';
 import { lock, type Tx } from '../../db/transaction.ts';
 import { fromNow } from '../../services/clock.ts';
 import { digest, randomSecret } from '../../services/secrets.ts';
@@ -52,7 +54,16 @@ export async function endSessions(
     .returning('id')
     .execute();
   const sessionIds = ended.map(({ id }) => id);
-  tx.afterCommit(() => bus.publish(sessionsEnded, { userId, sessionIds }));
+  bus.revoke(tx, sessionsEnded, { userId, sessionIds });
+}
+
+export async function endedAmong(db: Db, sessionIds: string[]): Promise<Set<string>> {
+  const current = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sql<string>`any(${sessionIds}::uuid[])`)
+    .execute();
+  return new Set(sessionIds).difference(new Set(current.map(({ id }) => id)));
 }
 
 /** A token has one owner: whoever last registered it on that phone. */

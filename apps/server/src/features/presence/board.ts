@@ -21,6 +21,8 @@ export interface Cell {
 export class Board {
   /** Rises with every change. */
   revision = 0;
+  /** Called when a pin is placed or comes down. */
+  onMove?: (pin: Pin) => void;
   readonly #cells = new Map<number, Cell>();
 
   place(pin: Pin, { lat, lng }: LatLng, time: number): void {
@@ -39,12 +41,14 @@ export class Board {
     pin.updatedAt = time;
     pin.stepFrom = pin.movedIn;
     pin.movedIn = this.touch(pin);
+    this.onMove?.(pin);
   }
 
   takeDown(pin: Pin): void {
     if (!pin.cell) return;
     this.#leaveCell(pin);
     this.touch(pin);
+    this.onMove?.(pin);
   }
 
   setAudience(pin: Pin, audience: Audience): void {

@@ -19,6 +19,7 @@ export class Driver {
   readonly pin: Pin;
   /** The socket that is live. */
   connection?: Connection;
+  liveSince = 0;
   online = false;
   heardAt = 0;
   unsaved = false;

@@ -10,6 +10,7 @@ import {
 } from '@car-meet-map/contract/presence';
 import type { Context } from '../context.ts';
 import { onMessage, type Connection, type Feature } from '../feature.ts';
+import { areasCovering } from './exchange/areas.ts';
 import type { LiveDrivers } from './live-drivers.ts';
 import { MapViewer } from './map-viewer.ts';
 import { expireStalePresence } from './stored.ts';
@@ -18,9 +19,16 @@ import { Ticker } from './ticker.ts';
 export function presenceFeature({ db, clock }: Context, live: LiveDrivers): Feature {
   const ticker = new Ticker(clock);
   const viewers = new WeakMap<Connection, MapViewer>();
+  const releases = new WeakMap<Connection, (() => void) | undefined>();
   const everLive = new WeakSet<Connection>();
 
+  function watchElsewhere(connection: Connection, box: BBox | undefined): void {
+    releases.get(connection)?.();
+    releases.set(connection, box && live.watchElsewhere(() => areasCovering(box)));
+  }
+
   function watch(connection: Connection, box: BBox | undefined): void {
+    watchElsewhere(connection, box);
     const existing = viewers.get(connection);
     if (existing) return existing.watch(box);
 
@@ -30,7 +38,10 @@ export function presenceFeature({ db, clock }: Context, live: LiveDrivers): Feat
     viewer.watch(box);
     viewer.update(clock.now().getTime());
     ticker.add(viewer);
-    connection.onClose(() => ticker.remove(viewer));
+    connection.onClose(() => {
+      ticker.remove(viewer);
+      watchElsewhere(connection, undefined);
+    });
   }
 
   return {

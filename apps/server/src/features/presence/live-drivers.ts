@@ -2,12 +2,16 @@ import { friendsChannel } from '@car-meet-map/contract/friends';
 import { PRESENCE_EXPIRY_MS, presenceChannel, type Fix } from '@car-meet-map/contract/presence';
 import { SECOND } from '@car-meet-map/contract/time';
 import type { Context } from '../context.ts';
-import { cameOnline, driversChanged, messageForUsers } from '../events.ts';
+import { cameOnline, messageForUsers } from '../events.ts';
 import type { Connection } from '../feature.ts';
 import type { DriverAccess } from './access.ts';
 import { AccessLoader } from './access-loader.ts';
 import { Board } from './board.ts';
 import { Driver } from './driver.ts';
+import type { Area } from './exchange/areas.ts';
+import { Claims } from './exchange/claims.ts';
+import { PinMirror } from './exchange/mirror.ts';
+import { PinPublisher } from './exchange/publisher.ts';
 import { savePresence, type PresenceSave } from './stored.ts';
 
 const UPKEEP_INTERVAL_MS = SECOND;
@@ -22,17 +26,29 @@ export class LiveDrivers {
   readonly #byConnection = new Map<Connection, Driver>();
   /** The friends who were last told that a driver is online. */
   readonly #toldOnline = new Map<Driver, ReadonlySet<string>>();
+  /** Only where there are other processes. */
+  readonly #exchange?: { publisher: PinPublisher; mirror: PinMirror; claims: Claims };
   readonly #upkeepTimer: NodeJS.Timeout;
   #saving?: Promise<void>;
   #saveDueAt = 0;
 
   constructor(context: Context) {
     this.#context = context;
-    this.#loader = new AccessLoader(context, (userId, access) => this.#setAccess(userId, access));
-    this.#upkeepTimer = setInterval(() => this.#upkeep(), UPKEEP_INTERVAL_MS);
-    context.bus.subscribe(driversChanged, ({ userIds }) =>
-      Promise.all(userIds.map((userId) => this.#reloadAccess(userId))),
+    this.#loader = new AccessLoader(context, this.#drivers, (driver, access) =>
+      this.#setAccess(driver, access),
     );
+    this.#upkeepTimer = setInterval(() => this.#upkeep(), UPKEEP_INTERVAL_MS);
+    const { relay } = context;
+    this.#exchange = relay && {
+      publisher: new PinPublisher(relay, this.board, this.#drivers),
+      mirror: new PinMirror(context, relay, this.board, this.#drivers),
+      claims: new Claims(context, relay.processId, this.#drivers, (driver) => this.#giveUp(driver)),
+    };
+  }
+
+  /** Keeps other processes' pins in some areas on the board, until the returned function is called. */
+  watchElsewhere(areas: () => Area[]): (() => void) | undefined {
+    return this.#exchange?.mirror.watch(areas());
   }
 
   goLive(connection: Connection): void {
@@ -41,14 +57,14 @@ export class LiveDrivers {
     if (!driver) {
       driver = new Driver(this.board, userId);
       this.#drivers.set(userId, driver);
-      void this.#reloadAccess(userId);
+      void this.#loader.reload(userId);
     }
-    if (driver.connection && driver.connection !== connection) {
-      driver.connection.send(presenceChannel.message({ event: 'REPLACED' }));
-      this.#byConnection.delete(driver.connection);
-    }
+    if (driver.connection !== connection) this.#replaceConnection(driver);
     driver.connection = connection;
+    driver.liveSince = this.#now();
     this.#byConnection.set(connection, driver);
+    this.#exchange?.mirror.drop(userId);
+    this.#exchange?.claims.claim([driver]);
     this.hear(connection);
   }
 
@@ -88,6 +104,8 @@ export class LiveDrivers {
   async stop(): Promise<void> {
     clearInterval(this.#upkeepTimer);
     this.#loader.stop();
+    this.#exchange?.mirror.stop();
+    this.#exchange?.publisher.flush();
     await this.#saving;
     await this.#save();
   }
@@ -100,16 +118,21 @@ export class LiveDrivers {
     return now - driver.heardAt >= PRESENCE_EXPIRY_MS;
   }
 
-  async #reloadAccess(userId: string): Promise<void> {
-    const driver = this.#drivers.get(userId);
-    if (!driver) return;
-    driver.distrustAccess();
-    await this.#loader.request(userId);
+  #replaceConnection({ connection }: Driver): void {
+    if (!connection) return;
+    connection.send(presenceChannel.message({ event: 'REPLACED' }));
+    this.#byConnection.delete(connection);
   }
 
-  #setAccess(userId: string, access: DriverAccess | undefined): void {
-    const driver = this.#drivers.get(userId);
-    if (!driver) return;
+  /** The driver is live on another process now, which tells their friends and saves. */
+  #giveUp(driver: Driver): void {
+    this.#replaceConnection(driver);
+    driver.conceal();
+    this.#toldOnline.delete(driver);
+    this.#drivers.delete(driver.pin.userId);
+  }
+
+  #setAccess(driver: Driver, access: DriverAccess | undefined): void {
     if (access) driver.setAccess(access);
     else if (driver.connection) this.goOffline(driver.connection);
     this.#announce(driver);
@@ -122,7 +145,8 @@ export class LiveDrivers {
     const isNews = driver.online && driver.audience?.hidden === false;
     const { bus, log } = this.#context;
     const user_id = driver.pin.userId;
-    const tell = (userIds: ReadonlySet<string>, online: boolean): Promise<void> => {
+    const tell = (userIds: ReadonlySet<string>, online: boolean): Promise<void> | undefined => {
+      if (userIds.size === 0) return undefined;
       const message = friendsChannel.message({ event: 'ONLINE', user_id, online });
       return bus.publish(messageForUsers, { userIds: [...userIds], message });
     };
@@ -161,7 +185,9 @@ export class LiveDrivers {
       for (const driver of changed) driver.unsaved = true;
     }
     for (const driver of changed) {
-      if (!driver.connection && !driver.unsaved) this.#drivers.delete(driver.pin.userId);
+      const { userId } = driver.pin;
+      const isDone = !driver.connection && !driver.unsaved;
+      if (isDone && this.#drivers.get(userId) === driver) this.#drivers.delete(userId);
     }
   }
 }

@@ -18,7 +18,7 @@ import { CompactPinWriter, JsonPinWriter } from './pin-writers.ts';
 import type { Watcher } from './ticker.ts';
 
 /** Counting visits every pin in a wide box, so it is done less often than pins are sent. */
-const RECOUNT_AFTER_MS = 700;
+const RECOUNT_AFTER_MS = 600;
 
 /** An upright phone's map is taller than it is wide, but a strip from pole to pole is no map. */
 const MAX_HEIGHT_M = 3 * MAX_DETAILED_BOX_M;
