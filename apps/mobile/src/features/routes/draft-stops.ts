@@ -20,7 +20,7 @@ export interface DraftStops {
 export function useDraftStops(saved: Stop[]): DraftStops {
   const { api } = useAccount();
   const [history, setHistory] = useState(() => [
-    saved.map((stop) => ({ ...stop, key: randomUUID() })),
+    saved.map((stop) => ({ ...stop, label: stop.label || DROPPED_PIN, key: randomUUID() })),
   ]);
 
   async function lookUp(key: string, { lat, lng }: LatLng): Promise<void> {

@@ -21,7 +21,8 @@ async function runAlone(settings: Settings, name: OrderName, typed: string): Pro
   } else if (!existsSync(join(DATA_DIR, 'database'))) {
     throw new OperatorError(`There is no database in ${DATA_DIR}. Set DATA_DIR to the server's.`);
   }
-  const server = await startServer({ ...settings, HOST: '127.0.0.1', PORT: 0, LOG_LEVEL: 'error' });
+  const unlisted = { HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined, LOG_LEVEL: 'error' };
+  const server = await startServer({ ...settings, ...unlisted });
   try {
     return await ORDERS[name](server.context, typed);
   } finally {
