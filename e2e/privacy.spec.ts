@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { listFriends } from '@car-meet-map/contract/friends';
+import { listMyMeets } from '@car-meet-map/contract/meets';
 import { createRoute, getRoute } from '@car-meet-map/contract/routes';
 import { getMe, getProfile } from '@car-meet-map/contract/users';
 import { addZone } from '@car-meet-map/contract/zones';
 import { strFromU8, unzipSync } from 'fflate';
+import { comment, hostMeet } from '../apps/server/test/support/meets.ts';
 import { befriend, expect, near, test } from './support/fixtures.ts';
 
 const HOME = near(0.3, 0);
@@ -68,6 +70,50 @@ test('a route that starts in a zone is saved only after a warning', async ({ ser
   await phone.button('Save route').click();
   await phone.button('Publish anyway').click();
   await expect.poll(visibility).toBe('public');
+});
+
+test('a meet at home sends no position until its warning is accepted', async ({ server, open }) => {
+  const [user, home] = [await server.signUp(), { lat: 30.123456, lng: 40.654321 }];
+  await user.call(addZone, { body: { ...home, radius_m: 200 } });
+  const phone = await open(user, { at: home, path: '/app/meets' });
+  const sent = [];
+  phone.page.on('request', (request) => sent.push(request.url(), request.postData()));
+  await phone.button('Create').click();
+  await phone.field('Title').fill('Driveway');
+  await phone.button('Create meet').click();
+  await expect(phone.text('This meet is in your privacy zone')).toBeVisible();
+  expect(sent.join()).not.toContain('30.123');
+
+  await phone.button('Publish anyway').click();
+  await expect.poll(async () => (await user.call(listMyMeets)).items).toMatchObject([home]);
+  expect(sent.join()).toContain('30.123');
+});
+
+test('a meet, a comment and a route are each reported from their screen', async ({
+  server,
+  open,
+}) => {
+  const [me, host] = [await server.signUp(), await server.signUp('host')];
+  const meet = await hostMeet(server, host, { lat: 31, lng: 41 });
+  const said = await comment(host, meet);
+  const body = { title: 'Sprint', visibility: 'public', stops: [HOME, near(-2, -1)] };
+  const route = await host.call(createRoute, { body });
+  const phone = await open(me, { path: `/app/m/${meet.id}` });
+  async function report(...steps) {
+    for (const step of steps) await phone.button(step).click();
+    await choose(phone, 'Racing or danger');
+    for (const step of ['Send report', 'Done']) await phone.button(step).click();
+  }
+  await report('Report this meet');
+  await report(`Report this comment by ${host.username}`);
+  await phone.page.goto(`/app/r/${route.id}`);
+  await report('More about this route', 'Report this route');
+  const reported = (await reportsBy(server, me)).map(({ kind, target_id }) => [kind, target_id]);
+  expect(Object.fromEntries(reported)).toEqual({
+    meet: meet.id,
+    comment: said.id,
+    route: route.id,
+  });
 });
 
 test('a driver is blocked from their pin, reported afterwards, and unblocked', async ({

@@ -15,8 +15,12 @@ export interface Circle extends LatLng {
   radius_m: number;
 }
 
+export function zoneAround(zones: readonly Circle[], place: LatLng): Circle | undefined {
+  return zones.find((zone) => metresBetween(zone, place) <= zone.radius_m);
+}
+
 export function isInAnyZone(zones: readonly Circle[], place: LatLng): boolean {
-  return zones.some((zone) => metresBetween(zone, place) <= zone.radius_m);
+  return zoneAround(zones, place) !== undefined;
 }
 
 /** The circle that is kept, whose centre is not the place that was given. */

@@ -1,8 +1,9 @@
 import { metresBetween, type LatLng } from '@car-meet-map/contract/geometry';
 import { NEARBY_M } from '@car-meet-map/contract/meets';
+import { zoneAround } from '@car-meet-map/contract/zones';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useServerConfig } from '../../session/queries';
+import { useMe, useServerConfig } from '../../session/queries';
 import { usePresenceState } from '../presence/presence-context';
 import { useMapChoice } from './live-map-context';
 
@@ -17,7 +18,11 @@ export function roughly({ lat, lng }: LatLng): LatLng {
 /** Roughly where I am or, without a location, the middle of the map. */
 export function useNearMe(): LatLng {
   const { demo, map } = useServerConfig();
-  const me = usePresenceState(useShallow(({ fix }) => fix && roughly(fix)));
+  const { zones } = useMe();
+  // Inside a privacy zone, its centre stands in for me.
+  const me = usePresenceState(
+    useShallow(({ fix }) => fix && roughly(zoneAround(zones, fix) ?? fix)),
+  );
   const centre = useMapChoice(useShallow(({ viewport }) => roughly(viewport ?? map.home)));
   // The demo stays on its own city, wherever the visitor is.
   const current = me && !(demo && metresBetween(me, map.home) > NEARBY_M) ? me : centre;

@@ -8,9 +8,10 @@ import { UserAvatar } from '../../session/UserAvatar';
 import { Button, IconButton } from '../../ui/Button';
 import { useNow } from '../../ui/clock';
 import { formatAge, joinFacts } from '../../ui/format';
-import { MoreIcon } from '../../ui/icons';
+import { MoreIcon, ReportIcon } from '../../ui/icons';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { openReport } from '../safety/report';
 import { isOn } from './wording';
 
 const LATEST = { order: 'newest', limit: 30 };
@@ -75,6 +76,14 @@ function CommentRow({ comment, hostId, now }: RowProps): ReactNode {
         </Text>
         <Text selectable>{body}</Text>
       </Column>
+      {myId !== author.id && (
+        <IconButton
+          plain
+          icon={ReportIcon}
+          label={`Report this comment by ${author.username}`}
+          onPress={() => openReport('comment', id)}
+        />
+      )}
       {(myId === author.id || myId === hostId) && (
         <IconButton
           plain

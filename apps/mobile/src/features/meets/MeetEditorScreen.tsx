@@ -21,6 +21,7 @@ import { Screen } from '../../ui/Screen';
 import { ErrorText, Text } from '../../ui/Text';
 import { usePushRequest } from '../notices/push-registration';
 import { PlaceSearch } from '../places/PlaceSearch';
+import { useZoneWarning } from '../privacy/zone-warning';
 import { timesToSend } from './draft-times';
 import { useMeetForm } from './meet-form';
 import { useMeetPlace } from './meet-place';
@@ -56,11 +57,15 @@ function Editor({ meet }: { meet?: Meet }): ReactNode {
   };
   const [creating, updating] = [useWrite(createMeet, options), useWrite(updateMeet, options)];
   const { busy, failure } = meet ? updating : creating;
+  const zoneWarning = useZoneWarning('meet');
+  const showsPlaceAnew = !meet || place.changed || (meet.is_private && !isPrivate);
   const submit = submitter(form, ({ starts_at, ends_at, ...details }) => {
     const times = timesToSend({ starts_at, ends_at }, place.zone, now, meet);
     const body = { ...details, ...place.fields, ...times };
-    if (meet) updating.send({ params: { meetId: meet.id }, body });
-    else creating.send({ body: { ...body, starts_at: starts_at ?? NOW } });
+    zoneWarning.check(showsPlaceAnew ? [place.spot] : [], () => {
+      if (meet) updating.send({ params: { meetId: meet.id }, body });
+      else creating.send({ body: { ...body, starts_at: starts_at ?? NOW } });
+    });
   });
 
   const { isDirty, errors } = form.formState;
@@ -111,6 +116,7 @@ function Editor({ meet }: { meet?: Meet }): ReactNode {
         limit={MAX_DESCRIPTION}
         lines={4}
       />
+      {zoneWarning.dialog}
       <LeaveGuard
         unsaved={isDirty || place.changed}
         finished={savedId !== undefined}

@@ -7,6 +7,7 @@ import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { PlaceSearch } from '../places/PlaceSearch';
+import { useZoneWarning } from '../privacy/zone-warning';
 import { useMeetPlace } from './meet-place';
 import { MEETS } from './reads';
 import { SpotMap } from './SpotMap';
@@ -20,6 +21,8 @@ export function MoveMeetScreen(): ReactNode {
 function MoveMeet({ meet }: { meet: Meet }): ReactNode {
   const place = useMeetPlace(meet);
   const moving = useWrite(updateMeet, { refreshes: MEETS, onDone: goBack });
+  const zoneWarning = useZoneWarning('meet');
+  const move = (): void => moving.send({ params: { meetId: meet.id }, body: place.fields });
   return (
     <Screen
       onBack={goBack}
@@ -45,7 +48,7 @@ function MoveMeet({ meet }: { meet: Meet }): ReactNode {
             label="Move here and tell the guests"
             disabled={!place.changed}
             busy={moving.busy}
-            onPress={() => moving.send({ params: { meetId: meet.id }, body: place.fields })}
+            onPress={() => zoneWarning.check([place.spot], move)}
           />
         </>
       }
@@ -55,6 +58,7 @@ function MoveMeet({ meet }: { meet: Meet }): ReactNode {
         style={{ marginTop: 8, marginBottom: -8 }}
       >{`Move ${meet.title}`}</Text>
       <PlaceSearch label="Search for the new place" near={place.spot} onChoose={place.find} />
+      {zoneWarning.dialog}
     </Screen>
   );
 }

@@ -16,7 +16,9 @@ import { MEETS } from './reads';
 /** Keeps a meet, its guests and its comments current while this screen is in front. */
 export function useMeetEvents(meet_id: string): void {
   const { socket, queries } = useAccount();
-  useRefreshOn(rsvpsChannel, ({ event }) => (event === 'UPDATE' ? [getMeet, listGuests] : MEETS));
+  useRefreshOn(rsvpsChannel, ({ event }) =>
+    event === 'UPDATE' ? [getMeet, listGuests] : [...MEETS, listComments],
+  );
   useRefreshOn(commentsChannel, () => [listComments]);
 
   useFocusEffect(

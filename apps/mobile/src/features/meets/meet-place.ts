@@ -1,9 +1,10 @@
 import type { LatLng } from '@car-meet-map/contract/geometry';
 import type { Meet } from '@car-meet-map/contract/meets';
 import { DROPPED_PIN, reversePlace } from '@car-meet-map/contract/places';
+import { isInAnyZone } from '@car-meet-map/contract/zones';
 import { DateTime } from 'luxon';
 import { useMemo, useState } from 'react';
-import { useRead, useServerConfig } from '../../session/queries';
+import { useMe, useRead, useServerConfig } from '../../session/queries';
 import { useLiveMap } from '../map/live-map-context';
 import { usePresence, usePresenceState } from '../presence/presence-context';
 
@@ -36,10 +37,12 @@ export function useMeetPlace(meet?: Meet): MeetPlace {
 
   const current = chosen ?? (meet ? { ...meet, label: meet.place_label } : whereIAm);
   const spot = { lat: current.lat, lng: current.lng };
+  // Opening the form at home must not send my position: the server names it if it is saved.
+  const isPrivatePlace = isInAnyZone(useMe().zones, spot);
   const { data } = useRead(
     reversePlace,
     { query: spot },
-    { enabled: !meet || !!chosen, staleTime: Infinity },
+    { enabled: !!chosen || (!meet && !isPrivatePlace), staleTime: Infinity },
   );
   const place_label = current.label ?? data?.results[0]?.label;
   return {

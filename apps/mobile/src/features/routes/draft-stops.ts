@@ -19,7 +19,7 @@ export interface DraftStops {
 
 export function useDraftStops(saved: Stop[]): DraftStops {
   const { api } = useAccount();
-  const [history, setHistory] = useState(() => [
+  const [history, setHistory] = useState<DraftStop[][]>(() => [
     saved.map((stop) => ({ ...stop, label: stop.label || DROPPED_PIN, key: randomUUID() })),
   ]);
 

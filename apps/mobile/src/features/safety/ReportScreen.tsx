@@ -89,8 +89,7 @@ function ReportForm(props: { kind: ReportKind; targetId: string; onSent(): void 
         name="details"
         label="What happened? (optional)"
         limit={MAX_REPORT_DETAILS}
-        multiline
-        style={{ minHeight: 110, paddingVertical: 12, textAlignVertical: 'top' }}
+        lines={4}
       />
       <LeaveGuard unsaved={Boolean(form.formState.dirtyFields.details)} />
     </Screen>
