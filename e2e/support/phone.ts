@@ -75,7 +75,8 @@ export async function openPhone(
     async tapMarker(wanted) {
       await page.waitForFunction(() => !document.querySelector('[data-testid=map]').map.isMoving());
       const { x, y } = (await markers()).find(({ id }) => id.startsWith(wanted));
-      await page.mouse.click(x, y);
+      // A little above its place, where both a pin and a meet's post are.
+      await page.mouse.click(x, y - 8);
     },
 
     setForeground: (inFront) =>

@@ -1,4 +1,6 @@
 import { testAccessTable } from './support/access-table.ts';
+import { catchPushes } from './support/push.ts';
 import { startTestServer } from './support/server.ts';
 
-testAccessTable(await startTestServer());
+const push = catchPushes();
+testAccessTable(await startTestServer({}, { push }), { push });

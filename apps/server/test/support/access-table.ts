@@ -6,6 +6,7 @@ import { listFeed } from '@car-meet-map/contract/feed';
 import {
   friendsChannel,
   listFriends,
+  listSuggestions,
   removeFriend,
   sendFriendRequest,
 } from '@car-meet-map/contract/friends';
@@ -31,16 +32,17 @@ import { connect } from './socket.ts';
 /**
  * What a viewer gets. `name` also stands for what the driver does in public, and `crew` for what
  * they share with friends. A former friend, and one who was blocked and unblocked, are strangers
- * like one who has only asked. With a block either way, a viewer gets nothing under any setting.
+ * like one who has only asked, but are never suggested. With a block either way, a viewer gets
+ * nothing under any setting.
  */
 const TABLE = {
   everyone: {
     friend: 'name garage contact crew online pin place',
-    stranger: 'name garage contact pin',
+    stranger: 'name garage contact pin suggestion',
   },
   friends: {
     friend: 'name garage contact crew online pin place',
-    stranger: 'name',
+    stranger: 'name suggestion',
   },
   hidden: {
     friend: 'name garage contact crew',
@@ -48,17 +50,18 @@ const TABLE = {
   },
   'everyone, with the contact line for friends': {
     friend: 'name garage contact crew online pin place',
-    stranger: 'name garage pin',
+    stranger: 'name garage pin suggestion',
   },
   'everyone, inside a privacy zone': {
     friend: 'name garage contact crew online',
-    stranger: 'name garage contact',
+    stranger: 'name garage contact suggestion',
   },
   'everyone, but suspended': { friend: '', stranger: '' },
 };
 
 function viewersOf({ friend, stranger }) {
-  const strangers = { stranger, asked: stranger, former: stranger, unblocked: stranger };
+  const known = stranger.replace(' suggestion', '');
+  const strangers = { stranger, asked: known, former: known, unblocked: known };
   return { friend, ...strangers, blocked: '', blocker: '' };
 }
 
@@ -148,6 +151,7 @@ const SURFACES = [
   ['friends-only route', 'crew', names(getRoute, ({ routes }) => ({ params: routes.friends }))],
   ['ping', 'crew', names(listPings)],
   ['inbox', 'crew', names(listNotices)],
+  ['suggestion', 'suggestion', names(listSuggestions)],
   ['feed: posted nearby', 'name', inFeed('route_posted')],
   ['feed: came online', 'online', inFeed('friend_online')],
   ['feed: joined a meet', 'online', inFeed('meet_joined')],
@@ -168,9 +172,30 @@ async function publish(server, driver, here) {
   const party = await hostMeet(server, await server.signUp('host'), here);
   await answer(driver, party);
   await comment(driver, party);
-  await driver.call(sendPing, { body: {} });
   return { photoId: photos[0].id, routes, meet, party };
 }
+
+/** Stalls the queue with a push of its own. The result lets it go, and waits until it is empty. */
+async function holdPushes(server, push) {
+  const [first, last] = [await server.signUp(), await server.signUp()];
+  await befriend(first, last);
+  for (const user of [first, last]) await push.register(user);
+  const [reached, held] = [Promise.withResolvers(), Promise.withResolvers()];
+  push.beforeSending = () => (reached.resolve(), held.promise);
+  await first.call(sendPing, { body: {} });
+  await reached.promise;
+  return async () => {
+    await last.call(sendPing, { body: {} });
+    held.resolve();
+    await eventually(() => assert.equal(push.to(first).length, 1));
+  };
+}
+
+const PUSHES = [
+  'push',
+  'crew',
+  ({ driver, viewer, push }) => JSON.stringify(push.to(viewer)).includes(driver.id),
+];
 
 let scenesArranged = 0;
 
@@ -178,7 +203,7 @@ let scenesArranged = 0;
 async function arrange(
   server,
   setting,
-  { driverVia = (user) => user, viewerVia = (user) => user },
+  { driverVia = (user) => user, viewerVia = (user) => user, push },
 ) {
   const here = { lat: 6 * scenesArranged++, lng: 20 };
   const driver = driverVia(
@@ -190,11 +215,15 @@ async function arrange(
     }),
   );
   if (setting.includes('zone')) await driver.call(addZone, { body: { ...here, radius_m: 200 } });
+  const mutual = await server.signUp('mutual');
+  await befriend(mutual, driver);
 
   const scenes = {};
   for (const [relationship, relate] of Object.entries(RELATE)) {
     const viewer = viewerVia(await server.signUp('viewer'));
     await relate(driver, viewer, server);
+    await befriend(mutual, viewer);
+    await push?.register(viewer);
     const [compact, json, wide] = await Promise.all(
       [true, false, true].map((isCompact) => connect(viewer, { compact: isCompact })),
     );
@@ -212,27 +241,31 @@ async function arrange(
   if (setting !== 'hidden') {
     await eventually(async () => assert.ok((await friendRow(scenes.friend)).online));
   }
+  const releasePushes = push && (await holdPushes(server, push));
+  await driver.call(sendPing, { body: {} });
   if (setting.includes('suspended')) {
     await ORDERS['account suspend'](server.context, driver.id);
     await eventually(() => assert.equal(phone.socket.status, 'signed_out'));
     await settle(scenes.friend.maps.json);
   }
+  await releasePushes?.();
   for (const scene of Object.values(scenes)) {
-    Object.assign(scene, published);
+    Object.assign(scene, published, { push });
     scene.maps.wide.watch(boxAround(here, 200_000));
   }
   await settle(...Object.values(scenes).flatMap(({ maps }) => Object.values(maps)));
   return scenes;
 }
 
-/** `driverVia` and `viewerVia` send a user to another process. */
+/** `driverVia` and `viewerVia` send a user to another process. `push` catches the server's pushes. */
 export function testAccessTable(server, options = {}) {
+  const surfaces = options.push ? [...SURFACES, PUSHES] : SURFACES;
   for (const [setting, row] of Object.entries(TABLE)) {
     test(`a driver whose visibility is ${setting}`, async (t) => {
       const scenes = await arrange(server, setting, options);
       for (const [relationship, allowed] of Object.entries(viewersOf(row))) {
         await t.test(`${relationship} sees: ${allowed || 'nothing'}`, async () => {
-          for (const [surface, reveals, look] of SURFACES) {
+          for (const [surface, reveals, look] of surfaces) {
             const shown = () => look(scenes[relationship]);
             // What is allowed may still be on its way from another process.
             if (allowed.split(' ').includes(reveals))

@@ -39,7 +39,7 @@ export interface Choices {
 export class LiveMap {
   readonly choices = createStore<Choices>(() => ({ types: [] }));
   readonly markers = createStore<Marker[]>(() => []);
-  /** What stands still, such as meets. Drawn over the drivers, who gather on top of it. */
+  /** What stands still, such as meets. Drawn over the drivers. */
   readonly landmarks = createStore<Marker[]>(() => []);
   /** The pins that pass the filter and are in view, and the selected one. Changes once a second. */
   readonly drivers = createStore<Pin[]>(() => []);

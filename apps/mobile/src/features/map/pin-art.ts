@@ -6,6 +6,7 @@ import { initialsOf } from '../../ui/Avatar';
 import { FONTS, ringColor, useTheme, type Theme } from '../../ui/theme';
 
 const MAX_KEPT = 1000;
+const FLAG_HEIGHT = 54;
 
 const disc = (size: number, fill: string, opacity?: number): Shape => ({
   kind: 'pill',
@@ -78,26 +79,28 @@ export class PinArt {
     ]);
   }
 
-  /** A label with a flag, such as a meet's time. */
+  /** A label, such as a meet's time, on a post: drivers gather at its foot without hiding it. */
   flag(label: string, live = false): Drawing {
     const { accent, onAccent, background } = this.#theme;
     const [fill, ink] = live ? [this.#theme.live, background] : [accent, onAccent];
-    const width = 40 + label.length * 7.5;
-    const pole = 14 - width / 2;
-    return this.#once(`flag ${label} ${live}`, Math.ceil(width) + 4, () => [
-      { kind: 'pill', width: width + 4, height: 34, fill: background },
-      { kind: 'pill', width, height: 30, fill },
-      { kind: 'pill', width: 2, height: 15, fill: ink, x: pole },
-      ...[-5.5, -3.5, -1.5].map((y): Shape => ({
-        kind: 'pill',
-        width: 10,
-        height: 3,
-        fill: ink,
-        x: pole + 5,
-        y,
-      })),
-      { ...words(label, 17, ink), x: 9 },
-    ]);
+    const width = 44 + label.length * 7;
+    const [pole, y] = [14 - width / 2, -10];
+    const bar = (
+      length: number,
+      height: number,
+      color: string,
+      at: { x?: number; y: number },
+    ): Shape => ({ kind: 'pill', width: length, height, fill: color, ...at });
+    const draw = (): Shape[] => [
+      bar(width + 4, 34, background, { y }),
+      bar(3, 24, fill, { y: 13 }),
+      bar(7, 7, fill, { y: 23 }),
+      bar(width, 30, fill, { y }),
+      bar(2, 15, ink, { x: pole, y }),
+      ...[5.5, 3.5, 1.5].map((rise) => bar(10, 3, ink, { x: pole + 5, y: y - rise })),
+      { ...words(label, 17, ink, y), x: 9 },
+    ];
+    return this.#once(`flag ${label} ${live}`, width + 4, draw, FLAG_HEIGHT);
   }
 
   me(live: boolean): Drawing {
@@ -109,11 +112,12 @@ export class PinArt {
     ]);
   }
 
-  #once(name: string, size: number, draw: () => Shape[]): Drawing {
+  #once(name: string, size: number, draw: () => Shape[], height?: number): Drawing {
     if (this.#made.size > MAX_KEPT) this.#made.clear();
     const drawing = this.#made.get(name) ?? {
       key: `${this.#theme.name} ${name}`,
       size,
+      height,
       shapes: draw(),
     };
     this.#made.set(name, drawing);

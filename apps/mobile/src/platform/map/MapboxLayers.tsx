@@ -66,17 +66,17 @@ const MarkerImage = memo(function MarkerImage(props: {
   name: string;
   drawing: Drawing;
 }): ReactNode {
-  const { size, shapes } = props.drawing;
+  const { size, height = size, shapes } = props.drawing;
   const snapshot = useRef<ComponentRef<typeof Mapbox.Image>>(null);
   return (
     <Mapbox.Images>
       <Mapbox.Image name={props.name} ref={snapshot}>
-        <View collapsable={false} style={{ width: size, height: size }}>
-          <Svg width={size} height={size}>
+        <View collapsable={false} style={{ width: size, height }}>
+          <Svg width={size} height={height}>
             {shapes.map((shape, index) => (
               <G
                 key={index}
-                transform={`translate(${size / 2 + (shape.x ?? 0)} ${size / 2 + (shape.y ?? 0)})`}
+                transform={`translate(${size / 2 + (shape.x ?? 0)} ${height / 2 + (shape.y ?? 0)})`}
               >
                 <SvgShape shape={shape} onPhotoLoaded={() => snapshot.current?.refresh()} />
               </G>

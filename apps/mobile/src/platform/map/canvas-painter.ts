@@ -14,21 +14,21 @@ export async function loadPhotos({ shapes }: Drawing): Promise<Map<string, HTMLI
 }
 
 export function paint(
-  { size, shapes }: Drawing,
+  { size, height = size, shapes }: Drawing,
   photos?: Map<string, HTMLImageElement>,
 ): ImageData {
-  const side = size * PIXEL_RATIO;
-  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
+  const pixels = { width: size * PIXEL_RATIO, height: height * PIXEL_RATIO };
+  const canvas = Object.assign(document.createElement('canvas'), pixels);
   const pen = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
   pen.scale(PIXEL_RATIO, PIXEL_RATIO);
   for (const shape of shapes) {
     pen.save();
-    pen.translate(size / 2 + (shape.x ?? 0), size / 2 + (shape.y ?? 0));
+    pen.translate(size / 2 + (shape.x ?? 0), height / 2 + (shape.y ?? 0));
     pen.beginPath();
     paintShape(pen, shape, photos);
     pen.restore();
   }
-  return pen.getImageData(0, 0, side, side);
+  return pen.getImageData(0, 0, pixels.width, pixels.height);
 }
 
 function paintShape(

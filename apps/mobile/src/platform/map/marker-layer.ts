@@ -13,6 +13,7 @@ export const BASELINE_DROP = 0.35;
 
 export const MARKER_LAYOUT = {
   'icon-image': ['get', 'image'],
+  'icon-anchor': ['get', 'anchor'],
   'icon-allow-overlap': true,
   'icon-ignore-placement': true,
   'symbol-sort-key': ['get', 'order'],
@@ -24,7 +25,12 @@ export function markerCollection(markers: Marker[]): FeatureCollection<Point> {
     features: markers.map(({ id, lat, lng, drawing }, order) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [lng, lat] },
-      properties: { id, order, image: IMAGE_PREFIX + drawing.key },
+      properties: {
+        id,
+        order,
+        image: IMAGE_PREFIX + drawing.key,
+        anchor: drawing.height ? 'bottom' : 'center',
+      },
     })),
   };
 }

@@ -16,6 +16,8 @@ export interface Drawing {
   /** Drawings with the same key look the same. */
   key: string;
   size: number;
+  /** With a height of its own, it stands on its place instead of being centred on it. */
+  height?: number;
   shapes: Shape[];
 }
 
