@@ -52,20 +52,40 @@ const path = object({
   coordinates: array(array(number().defined()).defined()).defined(),
 });
 
+/** `depart` also follows each `stop` on the way. */
+export const TURN_KINDS = [
+  'depart',
+  'straight',
+  'slight_left',
+  'left',
+  'slight_right',
+  'right',
+  'u_turn',
+  'merge',
+  'roundabout',
+  'stop',
+  'finish',
+] as const;
+export type TurnKind = (typeof TURN_KINDS)[number];
+
 const turn = object({
+  kind: string().oneOf(TURN_KINDS).defined(),
   instruction: string().defined(),
   /** How far along the path it comes. */
   at_m: number().defined(),
 });
+export type Turn = InferType<typeof turn>;
 
-const plan = object({
-  path,
+/** All that guidance needs. */
+export const drive = object({ path, turns: array(turn).defined() });
+export type Drive = InferType<typeof drive>;
+
+const plan = drive.shape({
   distance_m: number().defined(),
   duration_s: number().defined(),
   /** Evenly spaced along the path. Null, like the climb, without elevation data. */
   elevation_m: array(number().defined()).nullable().defined(),
   climb_m: number().nullable().defined(),
-  turns: array(turn).defined(),
 });
 export type Plan = InferType<typeof plan>;
 

@@ -2,6 +2,7 @@ import { accountDataFeature } from '../features/account-data/feature.ts';
 import { accountsFeature } from '../features/accounts/feature.ts';
 import { blocksFeature } from '../features/blocks/feature.ts';
 import type { Context } from '../features/context.ts';
+import { cruisesFeature } from '../features/cruises/feature.ts';
 import type { Feature } from '../features/feature.ts';
 import { feedFeature } from '../features/feed/feature.ts';
 import { friendsFeature } from '../features/friends/feature.ts';
@@ -67,6 +68,7 @@ export async function createFeatures(
     placesFeature(places),
     routesFeature(context, regions),
     meetsFeature(context),
+    cruisesFeature(context, live),
     noticesFeature(context),
     feedFeature(context),
     searchFeature(context, places),

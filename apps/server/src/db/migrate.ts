@@ -5,6 +5,7 @@ import routes from './migrations/002-routes.ts';
 import safety from './migrations/005-safety.ts';
 import meets from './migrations/003-meets.ts';
 import feed from './migrations/004-feed.ts';
+import cruises from './migrations/006-cruises.ts';
 import type { Db } from './schema.ts';
 
 /** A released migration is never edited: add another. */
@@ -14,6 +15,7 @@ const SCRIPTS: Record<string, string> = {
   '005-safety': safety,
   '003-meets': meets,
   '004-feed': feed,
+  '006-cruises': cruises,
 };
 
 export const MIGRATIONS: readonly string[] = Object.keys(SCRIPTS).sort();

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { CruiseTables } from './tables/cruises.ts';
 import type { FeedTables } from './tables/feed.ts';
 import type { MeetTables } from './tables/meets.ts';
 import type { PresenceTables } from './tables/presence.ts';
@@ -11,6 +12,7 @@ import type { RouteTables } from './tables/routes.ts';
 export interface Schema
   extends
     AccountTables,
+    CruiseTables,
     PresenceTables,
     RelationshipTables,
     ReportTables,

@@ -55,6 +55,11 @@ export class Audience {
     return this.#blocked.size === 0 || !this.#blocked.has(viewerId);
   }
 
+  /** Whether the driver could choose to be seen by this viewer, as inside a cruise. */
+  mayWidenTo(viewerId: string): boolean {
+    return !this.hidden && !this.#blocked.has(viewerId);
+  }
+
   /** Whether a position here may be shown to anyone, or stored. */
   allowsPlace(place: LatLng): boolean {
     return !this.hidden && !isInAnyZone(this.#zones, place);

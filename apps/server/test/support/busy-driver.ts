@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requestCode } from '@car-meet-map/contract/auth';
+import { joinCruise, startCruise } from '@car-meet-map/contract/cruises';
 import { removeFriend, sendFriendRequest } from '@car-meet-map/contract/friends';
 import { announce, joinMeet, removeGuest } from '@car-meet-map/contract/meets';
 import { putAvatar } from '@car-meet-map/contract/photos';
@@ -50,6 +51,9 @@ export async function busyDriver(server) {
   const [ownRoute, friendsRoute] = [await route(driver, TYPED), await route(friend, 'Loop')];
   await driver.call(rateRoute, { params: { routeId: friendsRoute.id }, body: { stars: 5 } });
   await friend.call(rateRoute, { params: { routeId: ownRoute.id }, body: { stars: 4 } });
+
+  const cruise = await driver.call(startCruise, keyed({ body: { route_id: ownRoute.id } }));
+  await friend.call(joinCruise, { body: { code: cruise.join_code } });
 
   const details = { title: TYPED, description: TYPED, place_label: TYPED, ...MEET_PLACE };
   const ownMeet = await hostMeet(server, driver, { ...details, is_private: true });

@@ -57,6 +57,8 @@ export function sectionsAbout(me: string): Partial<Record<keyof Schema, Section>
       'id, title, visibility, stops, avoid_motorways, path, distance_m, elevation_m, created_at',
     ),
     ratings: mine('ratings', 'user_id', 'route_id, stars'),
+    cruises: mine('cruises', 'leader_id', 'id, title, join_code, route_id, created_at, ends_at'),
+    cruise_members: mine('cruise_members', 'user_id', 'cruise_id, show_to_members, arrived'),
     pings: mine('pings', 'sender_id', 'message, created_at'),
     ping_answers: mine('ping_answers', 'user_id', 'ping_id, answer'),
     ping_mutes: sql`

@@ -12,6 +12,7 @@ import type { Area } from './exchange/areas.ts';
 import { Claims } from './exchange/claims.ts';
 import { PinMirror } from './exchange/mirror.ts';
 import { PinPublisher } from './exchange/publisher.ts';
+import type { Pin } from './pin.ts';
 import { savePresence, type PresenceSave } from './stored.ts';
 
 const UPKEEP_INTERVAL_MS = SECOND;
@@ -90,6 +91,12 @@ export class LiveDrivers {
     driver.connection = undefined;
     driver.goOffline();
     this.#announce(driver);
+  }
+
+  /** On this process, or on another that `watchElsewhere` was asked about. */
+  pinOf(userId: string): Pin | undefined {
+    const own = this.#drivers.get(userId);
+    return own?.connection ? own.pin : this.#exchange?.mirror.pinOf(userId);
   }
 
   /** What the next save will store, for a caller that has checked the policy at this epoch. */

@@ -1,10 +1,11 @@
 import type { LatLng } from '@car-meet-map/contract/geometry';
-import type { Stop } from '@car-meet-map/contract/routes';
+import type { Stop, TurnKind } from '@car-meet-map/contract/routes';
 import polyline from '@mapbox/polyline';
 import type { Actor } from '@valhallajs/valhallajs';
 import { Semaphore } from 'async-mutex';
 import { routingFolder, type Region } from '../region.ts';
 import { valhallaConfig } from './config.ts';
+import { kindOf } from './turn-kinds.ts';
 
 export const HEIGHT_EVERY_M = 30;
 
@@ -21,14 +22,14 @@ export interface Leg {
   seconds: number;
   /** From its start, and lastly at its end. Level through tunnels and over bridges; NaN where unknown. */
   heights: number[];
-  turns: { instruction: string; metres: number }[];
+  turns: { kind: TurnKind; instruction: string; metres: number }[];
 }
 
 interface ValhallaLeg {
   shape: string;
   summary: { length: number; time: number };
   elevation?: number[];
-  maneuvers: { instruction: string; length: number }[];
+  maneuvers: { type: number; instruction: string; length: number }[];
 }
 
 export class NoRouteError extends Error {}
@@ -86,6 +87,10 @@ function toLeg({ shape, summary, elevation = [], maneuvers }: ValhallaLeg): Leg 
     metres: summary.length * 1000,
     seconds: summary.time,
     heights: elevation.map((height) => (height < LOWEST_ROAD_M ? NaN : height)),
-    turns: maneuvers.map(({ instruction, length }) => ({ instruction, metres: length * 1000 })),
+    turns: maneuvers.map(({ type, instruction, length }) => ({
+      kind: kindOf(type),
+      instruction,
+      metres: length * 1000,
+    })),
   };
 }

@@ -65,11 +65,13 @@ function climbOf(heights: number[]): number {
 function turnsAlong(legs: Leg[]): Plan['turns'] {
   let covered = 0;
   return legs.flatMap(({ turns }, leg) =>
-    turns.map(({ instruction, metres }, index) => {
+    turns.map(({ kind, instruction, metres }, index) => {
       const reachesStop = index === turns.length - 1 && leg < legs.length - 1;
       const at_m = Math.round(covered);
       covered += metres;
-      return { at_m, instruction: reachesStop ? `You have reached stop ${leg + 2}.` : instruction };
+      return reachesStop
+        ? { at_m, kind: 'stop', instruction: `You have reached stop ${leg + 2}.` }
+        : { at_m, kind, instruction };
     }),
   );
 }

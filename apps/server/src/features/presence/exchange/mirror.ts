@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import { AccessLoader } from '../access-loader.ts';
 import type { Board } from '../board.ts';
 import { Driver } from '../driver.ts';
+import type { Pin } from '../pin.ts';
 import type { Area } from './areas.ts';
 import { Interests } from './interests.ts';
 import type { PinNews } from './messages.ts';
@@ -55,6 +56,10 @@ export class PinMirror {
   /** Keeps the pins in these areas on the board, until the returned function is called. */
   watch(areas: Area[]): () => void {
     return this.#interests.hold(areas);
+  }
+
+  pinOf(userId: string): Pin | undefined {
+    return this.#drivers.get(userId)?.pin;
   }
 
   drop(userId: string): void {

@@ -1,0 +1,313 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  callWaitUp,
+  cruiseChannel,
+  endCruise,
+  enterMeetCruise,
+  getCruise,
+  getCruiseDrive,
+  getMeetCruise,
+  joinCruise,
+  listCruises,
+  pauseInCruise,
+  removeCruiseMember,
+  reportArrival,
+  setCruiseSharing,
+  setRegroup,
+  startCruise,
+  watchCruise,
+} from '@car-meet-map/contract/cruises';
+import { boxAround } from '@car-meet-map/contract/geometry';
+import { joinMeet } from '@car-meet-map/contract/meets';
+import { goOffline } from '@car-meet-map/contract/presence';
+import { createRoute, deleteRoute, getRoute } from '@car-meet-map/contract/routes';
+import { HOUR, MINUTE } from '@car-meet-map/contract/time';
+import { updateMe } from '@car-meet-map/contract/users';
+import { addZone } from '@car-meet-map/contract/zones';
+import { block } from './support/block.ts';
+import { eventually, refused } from './support/expect.ts';
+import * as meets from './support/meets.ts';
+import { befriend, startTestServer } from './support/server.ts';
+import { settle } from './support/settle.ts';
+import { connect } from './support/socket.ts';
+
+const server = await startTestServer();
+const HERE = { lat: 57.6995, lng: 11.945 };
+const STOPS = [HERE, { lat: 57.689, lng: 11.908 }];
+
+const about = ({ id }, body) => ({ params: { cruiseId: id }, body });
+const read = (user, cruise) => user.call(getCruise, about(cruise));
+const join = (user, { join_code }, show_to_members) =>
+  user.call(joinCruise, { body: { code: join_code, show_to_members } });
+const remove = (user, cruise, { id }) =>
+  user.call(removeCruiseMember, { params: { cruiseId: cruise.id, userId: id } });
+const newRoute = (author, changes) =>
+  author.call(createRoute, {
+    body: { title: 'Harbour Run', visibility: 'public', stops: STOPS, ...changes },
+  });
+const start = (leader, route) => leader.call(startCruise, { body: { route_id: route.id } });
+
+async function newCruise(changes) {
+  const leader = await server.signUp('leader');
+  const route = await newRoute(leader, changes);
+  return { leader, route, cruise: await start(leader, route) };
+}
+
+/** A live socket with the cruise and the main map open. `seen` is the cruise's pins. */
+async function drive(user, cruise) {
+  const client = await connect(user);
+  const seen = new Set();
+  client.socket.on(cruiseChannel, (message) => {
+    if (message.event === 'UPDATE') seen.add(message.new.user_id);
+    if (message.event === 'DELETE') seen.delete(message.old.user_id);
+  });
+  const events = client.record(cruiseChannel);
+  client.send(watchCruise, { cruise_id: cruise.id });
+  client.watch(boxAround(HERE, 5000));
+  client.goLiveAt(HERE);
+  return { ...client, seen, events, heard: (name) => events.some(({ event }) => event === name) };
+}
+
+test('who sees whom: every setting, with and without the choice, on each surface', async () => {
+  const { leader, cruise } = await newCruise();
+  const [friend, stranger, blocked] = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  const viewers = { friend, stranger, blocked };
+  const table = [
+    ['everyone', false, ['friend', 'stranger'], ['friend', 'stranger']],
+    ['everyone', true, ['friend', 'stranger'], ['friend', 'stranger']],
+    ['friends', undefined, ['friend'], ['friend']],
+    ['friends', true, ['friend', 'stranger'], ['friend']],
+    ['hidden', false, [], []],
+    ['hidden', true, [], []],
+  ];
+  const drivers = [];
+  for (const [visibility, show] of table) {
+    const driver = await server.signUp('driver', { visibility });
+    await befriend(driver, friend);
+    await block(server, blocked, driver);
+    await join(driver, cruise, show);
+    drivers.push({ ...driver, client: await drive(driver, cruise) });
+  }
+
+  for (const [name, viewer] of Object.entries(viewers)) {
+    const { members } = await join(viewer, cruise);
+    const client = await drive(viewer, cruise);
+    await settle(client, ...drivers.map((driver) => driver.client));
+    table.forEach(([visibility, show, inCruise, onMap], row) => {
+      const { id } = drivers[row];
+      const label = `${name} looking at ${visibility}, ${show}`;
+      assert.equal(client.seen.has(id), inCruise.includes(name), `cruise: ${label}`);
+      assert.equal(client.pins.has(id), onMap.includes(name), `map: ${label}`);
+      const member = members.find((each) => each.id === id);
+      assert.equal(member?.visible, inCruise.includes(name) || undefined, `list: ${label}`);
+    });
+  }
+  const { members, member_count } = await read(leader, cruise);
+  assert.deepEqual([members.length, member_count], [10, 10], 'The leader can remove anyone.');
+});
+
+test('joining does not make anyone live, and a non-member gets nothing', async () => {
+  const { leader, cruise } = await newCruise();
+  const [member, outsider] = [await server.signUp(), await server.signUp()];
+  await befriend(leader, outsider);
+  await join(member, cruise, true);
+  const [leading, outside] = [await drive(leader, cruise), await drive(outsider, cruise)];
+  await settle(leading, outside);
+  assert.deepEqual([...leading.seen], []);
+  assert.deepEqual(outside.events, []);
+  assert.equal(outside.errors[0].code, 'not_found');
+
+  const missing = await refused(read(outsider, { id: crypto.randomUUID() }), 404);
+  const body = { regroup_m: 5, show_to_members: true };
+  for (const call of [getCruise, getCruiseDrive, endCruise, callWaitUp, reportArrival]) {
+    assert.equal((await refused(outsider.call(call, about(cruise)), 404)).message, missing.message);
+  }
+  await refused(outsider.call(setRegroup, about(cruise, body)), 404);
+  await refused(outsider.call(setCruiseSharing, about(cruise, body)), 404);
+  await refused(remove(outsider, cruise, member), 404);
+  assert.deepEqual((await outsider.call(listCruises)).items, []);
+
+  const page = async (code) =>
+    (await (await fetch(`${server.url}/c/${code}`)).text()).replaceAll(code, '');
+  assert.equal(await page(cruise.join_code), await page('ZZZZZZ'));
+});
+
+for (const [name, end] of Object.entries({
+  'changes their mind': ({ driver, cruise }) =>
+    driver.call(setCruiseSharing, about(cruise, { show_to_members: false })),
+  arrives: ({ driver, cruise }) => driver.call(reportArrival, about(cruise)),
+  leaves: ({ driver, cruise }) => remove(driver, cruise, driver),
+  'is removed': ({ leader, driver, cruise }) => remove(leader, cruise, driver),
+  hides: ({ driver }) => driver.call(updateMe, { body: { visibility: 'hidden' } }),
+  'blocks the viewer': ({ driver, viewer }) => block(server, driver, viewer),
+  'blocks the leader': ({ driver, leader }) => block(server, driver, leader),
+  'is in a new zone': ({ driver }) => driver.call(addZone, { body: { ...HERE, radius_m: 500 } }),
+  'goes offline': ({ client }) => client.send(goOffline),
+  'sees the cruise ended': ({ leader, cruise }) => leader.call(endCruise, about(cruise)),
+})) {
+  test(`a pin comes down, and stays down, when its driver ${name}`, async () => {
+    const { leader, cruise } = await newCruise();
+    const [driver, viewer] = [await server.signUp(), await server.signUp()];
+    await join(driver, cruise, true);
+    await join(viewer, cruise);
+    const [client, watching] = [await drive(driver, cruise), await drive(viewer, cruise)];
+    await eventually(() => assert.ok(watching.seen.has(driver.id)));
+
+    await end({ leader, driver, viewer, cruise, client });
+    client.moveTo({ ...HERE, lat: HERE.lat + 0.0003 });
+    await settle(client, watching);
+    assert.deepEqual([...watching.seen], []);
+    assert.equal(watching.events.filter(({ event }) => event === 'UPDATE').length, 1);
+  });
+}
+
+test('someone who left can come back, and someone who was removed cannot', async () => {
+  const { leader, cruise } = await newCruise();
+  const member = await server.signUp();
+  await leader.call(setCruiseSharing, about(cruise, { show_to_members: true }));
+  await join(member, cruise, true);
+  assert.equal((await join(member, cruise)).show_to_members, true);
+  await refused(remove(member, cruise, leader), 403);
+  await refused(member.call(endCruise, about(cruise)), 403);
+  await refused(remove(leader, cruise, leader), 409);
+  await remove(member, cruise, member);
+  assert.equal((await join(member, cruise)).show_to_members, false);
+
+  const [, client] = [await drive(leader, cruise), await drive(member, cruise)];
+  await eventually(() => assert.ok(client.seen.has(leader.id)));
+  await remove(leader, cruise, member);
+  await eventually(() => assert.ok(client.heard('GONE') && client.seen.size === 0));
+  assert.equal((await refused(join(member, cruise), 404)).message, 'No cruise found for that code');
+});
+
+test('wrong cruise codes and wrong meet codes share one limit', async () => {
+  const { cruise } = await newCruise();
+  const guesser = await server.signUp();
+  for (let tries = 0; tries < 4; tries++)
+    await refused(join(guesser, { join_code: 'ZZZZZZ' }), 404);
+  await refused(guesser.call(joinMeet, { body: { code: 'ZZZZZZ' } }), 404);
+  await refused(join(guesser, cruise), 429);
+});
+
+test('the hundredth car is the last, also in a race', async () => {
+  const { cruise } = await newCruise();
+  const users = Array.from({ length: 98 }, (_, n) => ({
+    email: `filler${n}@example.com`,
+    username: `filler${n}`,
+    created_at: new Date(),
+  }));
+  const fillers = await server.db.insertInto('users').values(users).returning('id').execute();
+  await server.db
+    .insertInto('cruise_members')
+    .values(
+      fillers.map(({ id }) => ({ cruise_id: cruise.id, user_id: id, show_to_members: false })),
+    )
+    .execute();
+  const late = await Promise.all([1, 2, 3].map(() => server.signUp()));
+  const results = await Promise.allSettled(late.map((user) => join(user, cruise)));
+  const outcomes = results.map(({ value, reason }) => value?.member_count ?? reason.status);
+  assert.deepEqual(outcomes.sort(), [100, 409, 409]);
+});
+
+test('a friends-only route is open to members while the cruise lasts', async () => {
+  const { leader, route, cruise } = await newCruise({ visibility: 'friends' });
+  const [friend, member] = [await server.signUp(), await server.signUp()];
+  await befriend(leader, friend);
+  await refused(start(friend, route), 403);
+  await refused(start(member, route), 404);
+
+  const open = () => member.call(getRoute, { params: { routeId: route.id } });
+  await join(member, cruise);
+  assert.equal((await open()).title, 'Harbour Run');
+  await leader.call(endCruise, about(cruise));
+  await refused(open(), 404);
+  await refused(start(leader, await newRoute(leader, { stops: [HERE, { lat: 0, lng: 0 }] })), 409);
+});
+
+test('a cruise outlives its route, but not its leader', async () => {
+  const { leader, route, cruise } = await newCruise();
+  const member = await server.signUp();
+  await join(member, cruise);
+  await leader.call(deleteRoute, { params: { routeId: route.id } });
+  const { path, turns } = await member.call(getCruiseDrive, about(cruise));
+  assert.deepEqual([path, turns], [route.path, route.turns]);
+
+  await server.db.deleteFrom('users').where('id', '=', leader.id).execute();
+  await refused(read(member, cruise), 404);
+});
+
+test('wait-up, pauses and the regroup point reach those who may know', async () => {
+  const { leader, cruise } = await newCruise();
+  const [shown, hidden] = [
+    await server.signUp(),
+    await server.signUp('h', { visibility: 'hidden' }),
+  ];
+  const [viewer, blocker] = [await server.signUp(), await server.signUp()];
+  for (const user of [shown, hidden, viewer, blocker]) await join(user, cruise, true);
+  await block(server, blocker, shown);
+  const clients = await Promise.all([shown, hidden, viewer, blocker].map((u) => drive(u, cruise)));
+  await settle(...clients);
+  for (const client of clients.slice(0, 2)) client.send(pauseInCruise);
+
+  await shown.call(callWaitUp, about(cruise));
+  await settle(...clients);
+  const pauses = ({ events }) => events.filter(({ event }) => event === 'PAUSED');
+  assert.deepEqual(
+    pauses(clients[2]).map(({ user_id }) => user_id),
+    [shown.id],
+  );
+  assert.deepEqual(pauses(clients[3]), []);
+  assert.ok(clients[2].heard('CHANGED'));
+  assert.equal((await read(viewer, cruise)).wait_up.user_id, shown.id);
+  assert.equal((await read(blocker, cruise)).wait_up, null);
+
+  for (let calls = 0; calls < 3; calls++) await hidden.call(callWaitUp, about(cruise));
+  await refused(hidden.call(callWaitUp, about(cruise)), 429);
+  assert.equal((await read(viewer, cruise)).wait_up.user_id, null);
+  server.clock.advance(MINUTE);
+  assert.equal((await read(viewer, cruise)).wait_up, null);
+
+  await refused(viewer.call(setRegroup, about(cruise, { regroup_m: 500 })), 403);
+  await refused(leader.call(setRegroup, about(cruise, { regroup_m: 1e12 })), 400);
+  await leader.call(setRegroup, about(cruise, { regroup_m: 500.4 }));
+  assert.equal((await read(viewer, cruise)).regroup_m, 500);
+  await leader.call(setRegroup, about(cruise, { regroup_m: null }));
+  assert.equal((await read(viewer, cruise)).regroup_m, null);
+});
+
+test("a meet's host starts its cruise, and those who may see its route join with one call", async () => {
+  const [host, guest] = [await server.signUp(), await server.signUp()];
+  const route = await newRoute(host, { visibility: 'friends' });
+  const meet = await meets.hostMeet(server, host, { route_id: route.id });
+  const enter = (user, at = meet) => user.call(enterMeetCruise, meets.about(at, {}));
+  const look = async () => (await guest.call(getMeetCruise, meets.about(meet))).cruise;
+
+  await refused(enter(guest), 403);
+  await meets.answer(guest, meet);
+  await refused(enter(guest), 409);
+  assert.equal(await look(), null);
+  const { id } = await enter(host);
+  assert.equal((await enter(host)).id, id);
+  assert.deepEqual(await look(), { id, member_count: 1, joined: false });
+  await enter(guest);
+  assert.deepEqual(await look(), { id, member_count: 2, joined: true });
+
+  const secret = await meets.hostMeet(server, host, { route_id: route.id, is_private: true });
+  await enter(host, secret);
+  await refused(enter(guest, secret), 404);
+  await refused(guest.call(getMeetCruise, meets.about(secret)), 404);
+  await refused(enter(host, await meets.hostMeet(server, host)), 409);
+});
+
+test('after 12 hours it is over without the job, and the job leaves no trace', async () => {
+  const { leader, cruise } = await newCruise();
+  const client = await drive(leader, cruise);
+  await settle(client);
+  server.clock.advance(12 * HOUR);
+  await eventually(() => assert.ok(client.heard('GONE')));
+  await refused(read(leader, cruise), 404);
+  await refused(join(await server.signUp(), cruise), 404);
+  await server.sweep();
+  assert.deepEqual(await server.db.selectFrom('cruise_members').selectAll().execute(), []);
+});
