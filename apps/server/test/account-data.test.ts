@@ -98,6 +98,7 @@ test('deleting an account leaves, in any table or file, only what the docs list'
     digest(driver.email),
     digest(driver.token),
     digest('pings', driver.id),
+    JSON.stringify(scene.ownRoute.path.coordinates[0]),
     ...[PARKED, MEET_PLACE, scene.zone].flatMap(({ lat, lng }) => [`${lat}`, `${lng}`]),
   ];
   const before = await placesHolding(traces);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { unblockDriver } from '@car-meet-map/contract/blocks';
 import {
   callWaitUp,
   cruiseChannel,
@@ -19,7 +20,7 @@ import {
   watchCruise,
 } from '@car-meet-map/contract/cruises';
 import { boxAround } from '@car-meet-map/contract/geometry';
-import { joinMeet } from '@car-meet-map/contract/meets';
+import { joinMeet, removeGuest } from '@car-meet-map/contract/meets';
 import { goOffline } from '@car-meet-map/contract/presence';
 import { createRoute, deleteRoute, getRoute } from '@car-meet-map/contract/routes';
 import { HOUR, MINUTE } from '@car-meet-map/contract/time';
@@ -85,7 +86,7 @@ test('who sees whom: every setting, with and without the choice, on each surface
   for (const [visibility, show] of table) {
     const driver = await server.signUp('driver', { visibility });
     await befriend(driver, friend);
-    await block(server, blocked, driver);
+    await block(blocked, driver);
     await join(driver, cruise, show);
     drivers.push({ ...driver, client: await drive(driver, cruise) });
   }
@@ -140,8 +141,8 @@ for (const [name, end] of Object.entries({
   leaves: ({ driver, cruise }) => remove(driver, cruise, driver),
   'is removed': ({ leader, driver, cruise }) => remove(leader, cruise, driver),
   hides: ({ driver }) => driver.call(updateMe, { body: { visibility: 'hidden' } }),
-  'blocks the viewer': ({ driver, viewer }) => block(server, driver, viewer),
-  'blocks the leader': ({ driver, leader }) => block(server, driver, leader),
+  'blocks the viewer': ({ driver, viewer }) => block(driver, viewer),
+  'blocks the leader': ({ driver, leader }) => block(driver, leader),
   'is in a new zone': ({ driver }) => driver.call(addZone, { body: { ...HERE, radius_m: 500 } }),
   'goes offline': ({ client }) => client.send(goOffline),
   'sees the cruise ended': ({ leader, cruise }) => leader.call(endCruise, about(cruise)),
@@ -245,7 +246,7 @@ test('wait-up, pauses and the regroup point reach those who may know', async () 
   ];
   const [viewer, blocker] = [await server.signUp(), await server.signUp()];
   for (const user of [shown, hidden, viewer, blocker]) await join(user, cruise, true);
-  await block(server, blocker, shown);
+  await block(blocker, shown);
   const clients = await Promise.all([shown, hidden, viewer, blocker].map((u) => drive(u, cruise)));
   await settle(...clients);
   for (const client of clients.slice(0, 2)) client.send(pauseInCruise);
@@ -298,6 +299,47 @@ test("a meet's host starts its cruise, and those who may see its route join with
   await refused(enter(guest, secret), 404);
   await refused(guest.call(getMeetCruise, meets.about(secret)), 404);
   await refused(enter(host, await meets.hostMeet(server, host)), 409);
+});
+
+test('a block with the leader takes a driver out, and unblocking does not put them back', async () => {
+  const { leader, cruise } = await newCruise();
+  const [blocked, blocker] = [await server.signUp(), await server.signUp()];
+  for (const [member, one, other] of [
+    [blocked, leader, blocked],
+    [blocker, blocker, leader],
+  ]) {
+    await join(member, cruise, true);
+    await block(one, other);
+    await one.call(unblockDriver, { params: { userId: other.id } });
+    await refused(read(member, cruise), 404);
+  }
+  await refused(join(blocked, cruise), 404);
+  assert.equal((await join(blocker, cruise)).show_to_members, false);
+});
+
+test("a guest who is removed from a meet loses its cruise's pins", async () => {
+  const [host, guest] = [await server.signUp(), await server.signUp()];
+  const meet = await meets.hostMeet(server, host, { route_id: (await newRoute(host)).id });
+  const cruise = await host.call(enterMeetCruise, meets.about(meet, { show_to_members: true }));
+  await guest.call(enterMeetCruise, meets.about(meet, {}));
+  const [phone] = [await drive(guest, cruise), await drive(host, cruise)];
+  await eventually(() => assert.ok(phone.seen.has(host.id)));
+
+  await host.call(removeGuest, { params: { meetId: meet.id, userId: guest.id } });
+  await eventually(() => assert.ok(phone.heard('GONE') && phone.seen.size === 0));
+  await refused(join(guest, cruise), 404);
+});
+
+test('the leader learns of an arrival, unless its driver is hidden', async () => {
+  const { leader, cruise } = await newCruise();
+  const seen = [];
+  for (const visibility of ['friends', 'hidden']) {
+    const member = await server.signUp('member', { visibility });
+    await join(member, cruise, true);
+    assert.equal((await member.call(reportArrival, about(cruise))).arrived, true);
+    seen.push((await read(leader, cruise)).members.find(({ id }) => id === member.id).arrived);
+  }
+  assert.deepEqual(seen, [true, false]);
 });
 
 test('after 12 hours it is over without the job, and the job leaves no trace', async () => {

@@ -60,7 +60,7 @@ test('suggestions are friends of friends by mutual count, less anyone with a his
   await me.call(declineFriendRequest, { params: { requestId: request.id } });
   await befriend(me, former);
   await former.call(removeFriend, { params: { userId: me.id } });
-  await block(server, blocked, me);
+  await block(blocked, me);
 
   const first = await me.call(listSuggestions, { query: { limit: 1 } });
   const rest = await me.call(listSuggestions, { query: { cursor: first.next } });

@@ -140,7 +140,7 @@ test('when a meet turns private, only those who answered keep it', async () => {
 
 test('comments are live, paged, moderated, and hidden across a block', async () => {
   const [meet, ann, bob] = [await create(), await server.signUp(), await server.signUp()];
-  await block(server, ann, bob);
+  await block(ann, bob);
   const [hosts, bobs] = [await openOn(host, meet), await openOn(bob, meet)];
   const posted = [
     await comment(ann, meet, ' One\r\ntwo '),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { listCruises, startCruise } from '@car-meet-map/contract/cruises';
 import { listFriends } from '@car-meet-map/contract/friends';
 import { listComments } from '@car-meet-map/contract/meets';
 import { putAvatar } from '@car-meet-map/contract/photos';
@@ -62,7 +63,9 @@ test('each kind is reported, listed as it stood, and closed by removing it', asy
   assert.deepEqual((await reader.call(listComments, about(things.meet))).items, []);
   await remove('meet');
   await refused(reread(things.driver, things.meet), 404);
+  await reader.call(startCruise, { body: { route_id: things.route.id } });
   await remove('route');
+  assert.deepEqual((await reader.call(listCruises)).items, []);
   await refused(things.driver.call(getRoute, { params: { routeId: things.route.id } }), 404);
   await assert.rejects(remove('route'), /No route has the id/);
   await order('reports close', ids.driver);
@@ -75,7 +78,7 @@ test('each kind is reported, listed as it stood, and closed by removing it', asy
 
 test('what I may not see is reported like what is missing, and reports are limited', async () => {
   const [things, stranger] = [await publisher('friends'), await server.signUp()];
-  await block(server, things.driver, stranger);
+  await block(things.driver, stranger);
   const outsider = await server.signUp();
   for (const [kind, thing] of Object.entries(things)) {
     const reporter = kind === 'driver' ? stranger : outsider;

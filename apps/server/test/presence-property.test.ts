@@ -99,7 +99,7 @@ function actionsFor(random, pick, city, tally) {
     },
     async block(user, other) {
       if (random() < 0.5) return;
-      await block(server, user, other);
+      await block(user, other);
       user.blocks.add(other);
       unfriend(user, other);
     },

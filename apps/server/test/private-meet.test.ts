@@ -30,7 +30,7 @@ const OUTSIDERS = {
   },
   async 'blocked guest'(user) {
     await enter(user);
-    await block(server, host, user);
+    await block(host, user);
   },
 };
 

@@ -151,7 +151,7 @@ test('a route is absent, on every surface, for whoever may not see it', async ()
     secret: await create(author, { title: 'Secret', visibility: 'friends' }),
   };
   await author.call(removeFriend, { params: { userId: former.id } });
-  await block(server, author, blocked);
+  await block(author, blocked);
 
   for (const [viewer, visible] of [
     [friend, 'open secret'],

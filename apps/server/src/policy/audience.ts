@@ -3,6 +3,7 @@ import type { LatLng } from '@car-meet-map/contract/geometry';
 import type { Visibility } from '@car-meet-map/contract/users';
 import { isInAnyZone, type Circle } from '@car-meet-map/contract/zones';
 import { sql, type RawBuilder } from 'kysely';
+import { isNotSuspended } from './drivers.ts';
 
 export interface AudienceFacts {
   visibility: Visibility;
@@ -13,7 +14,7 @@ export interface AudienceFacts {
 
 /** The facts about the `users` row in scope. */
 export const audienceFacts: RawBuilder<AudienceFacts> = sql`json_build_object(
-  'visibility', users.visibility,
+  'visibility', case when ${isNotSuspended()} then users.visibility else 'hidden' end,
   'friends', array(select friend_id from friends where user_id = users.id),
   'blocked', array(
     select blocked_id from blocks where blocker_id = users.id

@@ -42,6 +42,11 @@ export function canNameMember(viewer: UserId): Rule {
   ))`;
 }
 
+/** An arrival tells where someone is, so a hidden driver's is their own to know. */
+export function isKnownToHaveArrived(viewer: UserId): Rule {
+  return sql`(cruise_members.arrived and (users.visibility <> 'hidden' or users.id = ${viewer}))`;
+}
+
 /** Between two members of one cruise. */
 export function showsPinInCruise(
   audience: Audience,

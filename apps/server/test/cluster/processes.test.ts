@@ -10,6 +10,7 @@ import { updateMe } from '@car-meet-map/contract/users';
 import { connect as connectNats } from '@nats-io/transport-node';
 import pg from 'pg';
 import { driversChanged } from '../../src/features/events.ts';
+import { ORDERS } from '../../src/features/moderation/orders.ts';
 import { startCluster, via } from '../support/cluster.ts';
 import { runCommand } from '../support/command.ts';
 import { eventually, refused } from '../support/expect.ts';
@@ -123,6 +124,13 @@ test('comments, sign-outs and limits hold across processes', async () => {
   for (let count = 3; count < 600; count++) await write(server);
   await settle(await connect(via(other, host)));
   await refused(write(other), 429);
+});
+
+test("an operator's suspension closes a socket on another process", async () => {
+  const { driver, phone, map } = await scene(other, server);
+  await ORDERS['account suspend'](server.context, driver.id);
+  await shows(map, driver, undefined);
+  await eventually(() => assert.equal(phone.socket.status, 'signed_out'));
 });
 
 test('a revocation too large for one notification arrives whole', async () => {

@@ -74,17 +74,17 @@ const RELATE = {
     await befriend(driver, viewer);
     await driver.call(removeFriend, { params: { userId: viewer.id } });
   },
-  async blocked(driver, viewer, server) {
+  async blocked(driver, viewer) {
     await befriend(driver, viewer);
-    await block(server, driver, viewer);
+    await block(driver, viewer);
   },
-  async unblocked(driver, viewer, server) {
-    await RELATE.blocked(driver, viewer, server);
+  async unblocked(driver, viewer) {
+    await RELATE.blocked(driver, viewer);
     await driver.call(unblockDriver, { params: { userId: viewer.id } });
   },
-  async blocker(driver, viewer, server) {
+  async blocker(driver, viewer) {
     await befriend(driver, viewer);
-    await block(server, viewer, driver);
+    await block(viewer, driver);
   },
 };
 
@@ -221,7 +221,7 @@ async function arrange(
   const scenes = {};
   for (const [relationship, relate] of Object.entries(RELATE)) {
     const viewer = viewerVia(await server.signUp('viewer'));
-    await relate(driver, viewer, server);
+    await relate(driver, viewer);
     await befriend(mutual, viewer);
     await push?.register(viewer);
     const [compact, json, wide] = await Promise.all(

@@ -1,5 +1,5 @@
 import { blockDriver } from '@car-meet-map/contract/blocks';
 
-export function block(_server, blocker, blocked) {
+export function block(blocker, blocked) {
   return blocker.call(blockDriver, { params: { userId: blocked.id } });
 }

@@ -43,17 +43,21 @@ export async function busyDriver(server) {
   for (const other of [friend, former]) await befriend(other, driver);
   await driver.call(removeFriend, on(former));
   const request = await driver.call(sendFriendRequest, { body: { username: asked.username } });
-  await block(server, driver, blocked);
-  await block(server, blocker, driver);
+  await block(driver, blocked);
+  await block(blocker, driver);
 
-  const route = (author, title) =>
-    author.call(createRoute, { body: { title, visibility: 'public', stops: STOPS } });
-  const [ownRoute, friendsRoute] = [await route(driver, TYPED), await route(friend, 'Loop')];
+  const route = (author, title, stops) =>
+    author.call(createRoute, { body: { title, visibility: 'public', stops } });
+  const [ownRoute, friendsRoute] = [
+    await route(driver, TYPED, [MEET_PLACE, LOT]),
+    await route(friend, 'Loop', STOPS),
+  ];
   await driver.call(rateRoute, { params: { routeId: friendsRoute.id }, body: { stars: 5 } });
   await friend.call(rateRoute, { params: { routeId: ownRoute.id }, body: { stars: 4 } });
 
   const cruise = await driver.call(startCruise, keyed({ body: { route_id: ownRoute.id } }));
   await friend.call(joinCruise, { body: { code: cruise.join_code } });
+  await friend.call(startCruise, { body: { route_id: ownRoute.id } });
 
   const details = { title: TYPED, description: TYPED, place_label: TYPED, ...MEET_PLACE };
   const ownMeet = await hostMeet(server, driver, { ...details, is_private: true });
@@ -86,5 +90,16 @@ export async function busyDriver(server) {
   await server.anonymous.call(requestCode, { body: { email: driver.email } });
 
   const people = { driver, friend, asked, blocked, blocker };
-  return { ...people, phone, photo_url, vehicle, zone, request, ownMeet, emptyMeet, friendsMeet };
+  return {
+    ...people,
+    phone,
+    photo_url,
+    vehicle,
+    zone,
+    request,
+    ownRoute,
+    ownMeet,
+    emptyMeet,
+    friendsMeet,
+  };
 }

@@ -15,10 +15,10 @@ async function run(name: OrderName, typed = ''): Promise<void> {
 
 /** With no server to ask, one runs for the length of the command, where nobody will find it. */
 async function runAlone(settings: Settings, name: OrderName, typed: string): Promise<string> {
-  const { DATA_DIR, DATABASE_URL } = settings;
-  if (DATABASE_URL) {
+  const { DATA_DIR, DATABASE_URL, NATS_URL } = settings;
+  if (DATABASE_URL && !NATS_URL) {
     console.error(`No server runs from ${DATA_DIR}. One elsewhere may keep its sockets open.`);
-  } else if (!existsSync(join(DATA_DIR, 'database'))) {
+  } else if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'database'))) {
     throw new OperatorError(`There is no database in ${DATA_DIR}. Set DATA_DIR to the server's.`);
   }
   const unlisted = { HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined, LOG_LEVEL: 'error' };

@@ -58,7 +58,11 @@ export function sectionsAbout(me: string): Partial<Record<keyof Schema, Section>
     ),
     ratings: mine('ratings', 'user_id', 'route_id, stars'),
     cruises: mine('cruises', 'leader_id', 'id, title, join_code, route_id, created_at, ends_at'),
-    cruise_members: mine('cruise_members', 'user_id', 'cruise_id, show_to_members, arrived'),
+    cruise_members: mine(
+      'cruise_members',
+      'user_id',
+      'cruise_id, show_to_members, arrived, wait_up_at',
+    ),
     pings: mine('pings', 'sender_id', 'message, created_at'),
     ping_answers: mine('ping_answers', 'user_id', 'ping_id, answer'),
     ping_mutes: sql`

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction.ts';
 import type { Context } from '../context.ts';
+import { takeOutOfCruises } from '../cruises/changes.ts';
 import { dropGuest, shutOut } from '../meets/guests.ts';
 
 /** The policy hides all this while the block lasts. It is deleted so that unblocking restores none. */
@@ -20,5 +21,7 @@ export async function separate(
   for (const { meet_id, user_id } of visits) {
     await (user_id === blockedId ? shutOut : dropGuest)(context, tx, meet_id, user_id);
   }
+  await takeOutOfCruises(context, tx, blockedId, sql`leader_id = ${blockerId}`, { removed: true });
+  await takeOutOfCruises(context, tx, blockerId, sql`leader_id = ${blockedId}`, { removed: false });
   await sql`delete from notices where (user_id, actor_id) in ${eitherWay}`.execute(tx.db);
 }

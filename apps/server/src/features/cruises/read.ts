@@ -3,7 +3,13 @@ import { notFound } from '@car-meet-map/contract/errors';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db, Schema } from '../../db/schema.ts';
 import { cardColumn } from '../../db/user-card.ts';
-import { canNameMember, canSeeMemberPin, isInCruise, isUnderWay } from '../../policy/cruises.ts';
+import {
+  canNameMember,
+  canSeeMemberPin,
+  isInCruise,
+  isKnownToHaveArrived,
+  isUnderWay,
+} from '../../policy/cruises.ts';
 import { canSeeDriver } from '../../policy/drivers.ts';
 import type { Sendable } from '../feature.ts';
 
@@ -55,7 +61,7 @@ export async function readCruise(
   if (!cruise) throw notFound('cruise');
 
   const rows = await membersOf(db, cruiseId)
-    .select([cardColumn, 'arrived', 'wait_up_at'])
+    .select([cardColumn, isKnownToHaveArrived(viewerId).as('arrived'), 'wait_up_at'])
     .select([canNameMember(viewerId).as('named'), canSeeMemberPin(viewerId).as('visible')])
     .where(canSeeDriver(viewerId))
     .orderBy('username')

@@ -12,6 +12,7 @@ import type { Tx } from '../../db/transaction.ts';
 import { cardColumn, flattenCard } from '../../db/user-card.ts';
 import { canNameGuest } from '../../policy/meets.ts';
 import type { Context } from '../context.ts';
+import { takeOutOfCruises } from '../cruises/changes.ts';
 import { handle, type EndpointHandler } from '../feature.ts';
 import { forgetJoining, recordActivity } from '../feed/record.ts';
 import { notifyGently } from '../notices/notify.ts';
@@ -59,7 +60,7 @@ export async function dropGuest(
   announceMeetChange(context, tx, meetId);
 }
 
-/** The same, for good. */
+/** The same, for good, and with their place in the meet's cruise, where they see the guests' pins. */
 export async function shutOut(
   context: Context,
   tx: Tx,
@@ -67,6 +68,7 @@ export async function shutOut(
   userId: string,
 ): Promise<void> {
   await dropGuest(context, tx, meetId, userId);
+  await takeOutOfCruises(context, tx, userId, sql`meet_id = ${meetId}`, { removed: true });
   await sql`
     insert into removed_guests select ${meetId}, id from users where id = ${userId}
     on conflict do nothing

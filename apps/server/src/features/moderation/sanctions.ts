@@ -1,8 +1,10 @@
 /** What an operator can do to a driver, and to what they have published. */
+import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction.ts';
 import { announceStanding } from '../account-data/standing.ts';
 import { endSessions } from '../accounts/sessions.ts';
 import type { Context } from '../context.ts';
+import { endCruises } from '../cruises/changes.ts';
 import { erasePosition } from '../presence/stored.ts';
 import { switchAvatar } from '../profiles/avatars.ts';
 import { vehiclesFolder } from '../profiles/garage.ts';
@@ -36,8 +38,9 @@ export async function clearProfile(context: Context, tx: Tx, userId: string): Pr
   tx.afterCommit(() => context.files.remove(vehiclesFolder(userId)));
 }
 
-/** Returns whether there was such a route. */
-export async function removeRoute(_: Context, tx: Tx, routeId: string): Promise<boolean> {
+/** Returns whether there was such a route. A cruise holds a copy of its route, so it ends too. */
+export async function removeRoute(context: Context, tx: Tx, routeId: string): Promise<boolean> {
+  await endCruises(context, tx, sql`route_id = ${routeId}`);
   const removal = tx.db.deleteFrom('routes').where('id', '=', routeId);
   return (await removal.executeTakeFirstOrThrow()).numDeletedRows > 0n;
 }
