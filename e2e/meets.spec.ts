@@ -56,7 +56,7 @@ test('acceptance check 6: bad meet time', async ({ server, open }) => {
     timezoneId: 'Europe/Stockholm',
   });
   await phone.field('Title').fill('Harbor run');
-  await expect(phone.text(/times at the meet's place/)).toBeVisible();
+  await expect(phone.text('These are in Los Angeles time')).toBeVisible();
   await phone.field('Starts').fill('2099-03-19T20:00');
   await phone.field('Ends').fill('2099-03-19T19:00');
   await phone.button('Create meet').click();
@@ -67,7 +67,7 @@ test('acceptance check 6: bad meet time', async ({ server, open }) => {
   await phone.field('Ends').fill('2099-03-19T23:00');
   await phone.button('Create meet').click();
   await expect(heading(phone, 'Harbor run')).toBeVisible();
-  await expect(phone.text(/20:00–23:00 (GMT-7|PDT)/)).toBeVisible();
+  await expect(phone.text('20:00–23:00, Los Angeles time')).toBeVisible();
   expect(await myMeets(user)).toMatchObject([{ starts_at: '2099-03-20T03:00:00.000Z' }]);
 });
 

@@ -41,11 +41,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 export function Touchable({ label, style, disabled, ...rest }: TouchableProps): ReactNode {
+  // On the web the space bar presses only buttons, though a keyboard's user expects it of choices.
+  const choosesBySpace: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ' || disabled) return;
+    event.preventDefault();
+    rest.onPress?.(event as never);
+  };
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
+      onKeyDown={rest.role === 'checkbox' || rest.role === 'radio' ? choosesBySpace : undefined}
       style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.6 }]}
       {...rest}
     />

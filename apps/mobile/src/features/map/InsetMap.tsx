@@ -1,13 +1,18 @@
 import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 import { MapView } from '../../platform/map/MapView';
 import type { Camera, MapHandle, MapViewProps, Marker } from '../../platform/map/types';
 import { useAccount } from '../../session/account';
 import { useServerConfig } from '../../session/queries';
+import { useIsKeyboardOpen } from '../../ui/keyboard';
 import { useTheme } from '../../ui/theme';
 import { useLiveMap } from './live-map-context';
+
+/** Enough for the buttons that float over it. */
+const FOLDED_HEIGHT = 76;
 
 type Passed = 'path' | 'onViewportChange' | 'onMarkerPress' | 'onMapPress';
 
@@ -38,6 +43,9 @@ export function InsetMap(props: Props): ReactNode {
   }));
   const [ready, setReady] = useState(false);
   const height = useWindowDimensions().height * shareOfWindow;
+  // On a small phone the map and the keyboard would leave no room for the field between them.
+  const folded = useSafeAreaInsets().top + FOLDED_HEIGHT;
+  const shownHeight = useIsKeyboardOpen() ? folded : height;
 
   useEffect(() => store.setState(markers, true), [store, markers]);
 
@@ -48,19 +56,21 @@ export function InsetMap(props: Props): ReactNode {
   useEffect(() => void (ready && fit()), [ready, fitKey]);
 
   return (
-    <View style={{ height, overflow: 'hidden' }}>
-      <MapView
-        ref={ref}
-        styleUrl={api.url(map.styles[theme.name])}
-        initialCamera={initial}
-        markers={store}
-        insetBottom={4}
-        onViewportChange={(viewport) => {
-          setReady(true);
-          onViewportChange?.(viewport);
-        }}
-        {...rest}
-      />
+    <View style={{ height: shownHeight, justifyContent: 'center', overflow: 'hidden' }}>
+      <View style={{ height }}>
+        <MapView
+          ref={ref}
+          styleUrl={api.url(map.styles[theme.name])}
+          initialCamera={initial}
+          markers={store}
+          insetBottom={4}
+          onViewportChange={(viewport) => {
+            setReady(true);
+            onViewportChange?.(viewport);
+          }}
+          {...rest}
+        />
+      </View>
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { NOW, type Meet } from '@car-meet-map/contract/meets';
-import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TimeInput } from '../../platform/TimeInput';
@@ -9,7 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { ErrorText, Text } from '../../ui/Text';
 import { presetsAt, shownTimes } from './draft-times';
 import type { MeetForm } from './meet-form';
-import { foreignZoneName } from './wording';
+import { nameIfForeign } from './time-zones';
 
 interface Props {
   form: MeetForm;
@@ -28,7 +27,7 @@ export function TimeFields({ form: { control }, zone, meet }: Props): ReactNode 
     meet,
   );
   const chosen = start.field.value ?? (meet ? undefined : NOW);
-  const zoneName = foreignZoneName(DateTime.fromISO(shown.starts_at, { zone }));
+  const zoneName = nameIfForeign(shown.starts_at, zone);
 
   return (
     <Column gap={8}>
@@ -66,9 +65,7 @@ export function TimeFields({ form: { control }, zone, meet }: Props): ReactNode 
           <ErrorText>{fieldState.error?.message}</ErrorText>
         </Column>
       ))}
-      {zoneName && (
-        <Text variant="small">{`These are the times at the meet's place (${zoneName}).`}</Text>
-      )}
+      {zoneName && <Text variant="small">{`These are in ${zoneName}, as at the meet.`}</Text>}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 /** A meet's times while they are chosen, as they read on the clocks of its place. */
 import { NOW, USUAL_MEET_MS, type Meet, type MeetInput } from '@car-meet-map/contract/meets';
 import { DateTime } from 'luxon';
+import { inZone } from './time-zones';
 
 const EVENING = { hour: 20, minute: 0 };
 const MORNING = { hour: 9, minute: 0 };
@@ -15,7 +16,7 @@ const written = (time: DateTime): string =>
   time.toFormat("yyyy-MM-dd'T'HH:mm", { locale: 'en-US' });
 
 export function presetsAt(now: number, zone: string): [label: string, start: string][] {
-  const local = DateTime.fromMillis(now, { zone });
+  const local = inZone(now, zone);
   const day = local.minus({ hours: NIGHT_ENDS_HOUR });
   const inAWhile = local.startOf('hour').plus({ minutes: local.minute < 30 ? 60 : 90 });
   return [
@@ -33,10 +34,7 @@ export function shownTimes(
   meet?: Meet,
 ): Required<DraftTimes> {
   const typedStart = draft.starts_at ?? meet?.starts_at ?? NOW;
-  const start =
-    typedStart === NOW
-      ? DateTime.fromMillis(now, { zone })
-      : DateTime.fromISO(typedStart, { zone });
+  const start = inZone(typedStart === NOW ? now : typedStart, zone);
   const length = meet ? Date.parse(meet.ends_at) - Date.parse(meet.starts_at) : USUAL_MEET_MS;
   return {
     starts_at: draft.starts_at && draft.starts_at !== NOW ? draft.starts_at : written(start),

@@ -3,23 +3,19 @@ import type { MeetSummary } from '@car-meet-map/contract/meets';
 import { DAY, HOUR, MINUTE } from '@car-meet-map/contract/time';
 import { DateTime } from 'luxon';
 import { countOf } from '../../ui/format';
+import { inZone, nameIfForeign } from './time-zones';
 
 type Timed = Pick<MeetSummary, 'starts_at' | 'ends_at' | 'time_zone' | 'status'>;
 
 const EVENING_FROM_HOUR = 17;
 const SHOW_CLOCK_WITHIN_MS = 20 * HOUR;
 
-const startOf = (meet: Timed): DateTime =>
-  DateTime.fromISO(meet.starts_at, { zone: meet.time_zone });
-const endOf = (meet: Timed): DateTime => DateTime.fromISO(meet.ends_at, { zone: meet.time_zone });
+const startOf = (meet: Timed): DateTime => inZone(meet.starts_at, meet.time_zone);
+const endOf = (meet: Timed): DateTime => inZone(meet.ends_at, meet.time_zone);
 const clockOf = (time: DateTime): string => time.toLocaleString(DateTime.TIME_SIMPLE);
 
-export function foreignZoneName(time: DateTime): string | undefined {
-  return time.offset === time.toLocal().offset ? undefined : (time.offsetNameShort ?? undefined);
-}
-
-function withZone(text: string, time: DateTime): string {
-  return [text, foreignZoneName(time)].filter(Boolean).join(' ');
+function withZone(text: string, { starts_at, time_zone }: Timed): string {
+  return [text, nameIfForeign(starts_at, time_zone)].filter(Boolean).join(', ');
 }
 
 function dayOf(time: DateTime, now: number): string {
@@ -33,11 +29,11 @@ function dayOf(time: DateTime, now: number): string {
 /** "Tonight 20:30–23:30" */
 export function describeWhen(meet: Timed, now: number): string {
   const start = startOf(meet);
-  return withZone(`${dayOf(start, now)} ${clockOf(start)}–${clockOf(endOf(meet))}`, start);
+  return withZone(`${dayOf(start, now)} ${clockOf(start)}–${clockOf(endOf(meet))}`, meet);
 }
 
 export function describeEnd(meet: Timed): string {
-  return withZone(`Until ${clockOf(endOf(meet))}`, endOf(meet));
+  return withZone(`Until ${clockOf(endOf(meet))}`, meet);
 }
 
 /** The two lines at the left of a card: "20:30" over "in 40 min". */
@@ -47,7 +43,7 @@ export function describeStart(meet: Timed, now: number): [clock: string, note: s
   let note = dayOf(start, now);
   if (wait > 0 && wait < HOUR) note = `in ${Math.ceil(wait / MINUTE)} min`;
   else if (wait > 0 && wait < DAY / 2) note = `in ${Math.round(wait / HOUR)} h`;
-  return [withZone(clockOf(start), start), note];
+  return [clockOf(start), withZone(note, meet)];
 }
 
 export function markerLabelOf(meet: Timed, now: number): string {
