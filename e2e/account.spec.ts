@@ -92,7 +92,7 @@ test('the garage takes a build with photos, a new primary and a deletion', async
   await phone.button('Save vehicle').click();
   await expect(phone.text('Track pads · Satin wrap')).toBeVisible();
 
-  await phone.button('Edit 2020 Tesla Model 3').click();
+  await phone.button(/^2020 Tesla Model 3/).click();
   await choosePhoto(phone, 'Add a vehicle photo', await photo(900, 600));
   await expect(phone.page.getByRole('img', { name: 'Photo 1', exact: true })).toHaveJSProperty(
     'naturalWidth',
@@ -104,8 +104,8 @@ test('the garage takes a build with photos, a new primary and a deletion', async
 
   await phone.button('Delete vehicle').click();
   await phone.button('Delete').click();
-  await expect(phone.button('Edit 1999 Make M')).toBeVisible();
-  await expect(phone.button('Edit 2020 Tesla Model 3')).toBeHidden();
+  await expect(phone.button(/^1999 Make M/)).toBeVisible();
+  await expect(phone.button(/^2020 Tesla Model 3/)).toBeHidden();
   expect((await user.call(listVehicles)).items).toHaveLength(1);
 });
 

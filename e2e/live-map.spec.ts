@@ -20,7 +20,7 @@ test('acceptance check 2: hidden visibility', async ({ server, open, park }) => 
   park(other, near(-0.3, 0));
   await expect.poll(phoneB.pinIds).toEqual([other.id]);
   await phoneB.tab('Friends');
-  await expect(phoneB.button(`${a.username}, Hidden`)).toBeVisible();
+  await expect(phoneB.button(`${a.username} Hidden`)).toBeVisible();
   const row = server.db.selectFrom('presence').select(['lat', 'lng']).where('user_id', '=', a.id);
   expect(await row.execute()).toEqual([{ lat: null, lng: null }]);
 });

@@ -52,7 +52,7 @@ try {
   await shoot();
 
   await button(/drivers in view/).click();
-  await button(/_sim, Simulated · JDM/)
+  await button(/_sim Simulated · JDM/)
     .first()
     .click();
   await shoot();

@@ -19,6 +19,9 @@
         overflow: hidden;
         background: light-dark(#f4f6f9, #0b0e13);
       }
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

@@ -48,8 +48,9 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({ icon: Icon, plain, style, ...rest }: IconButtonProps): ReactNode {
   const theme = useTheme();
+  const disc = { backgroundColor: theme.raised, borderColor: theme.line, borderWidth: 1 };
   return (
-    <Touchable style={[styles.round, !plain && { backgroundColor: theme.raised }, style]} {...rest}>
+    <Touchable style={[styles.round, !plain && disc, style]} {...rest}>
       <Icon color={plain ? theme.quiet : theme.text} size={21} />
     </Touchable>
   );

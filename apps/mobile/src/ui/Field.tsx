@@ -111,7 +111,7 @@ const useStyles = themedStyles((theme) => ({
   },
   focused: { borderColor: theme.accentText },
   invalid: { borderColor: theme.error },
-  icon: { marginLeft: 14, flexShrink: 0 },
+  icon: { marginLeft: 14 },
   lines: { paddingVertical: 12, textAlignVertical: 'top' },
   input: {
     flex: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Icon } from './icons';
-import { Column, Touchable } from './layout';
+import { Column, READ_CONTENT, Touchable } from './layout';
 import { Text } from './Text';
 import { TOUCH, useTheme } from './theme';
 
@@ -15,7 +15,7 @@ interface Props {
 export function ListRow({ icon: Icon, title, detail, onPress }: Props): ReactNode {
   return (
     <Touchable
-      label={detail ? `${title}, ${detail}` : title}
+      label={READ_CONTENT}
       style={{
         flexDirection: 'row',
         alignItems: 'center',

@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, useWindowDimensions } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { GUTTER, themedStyles } from './theme';
 
 const MAX_SHARE_OF_WINDOW = 0.62;
@@ -30,7 +33,8 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
       enablePanDownToClose
       maxDynamicContentSize={height * MAX_SHARE_OF_WINDOW}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onClose={onClose}
     >
       <BottomSheetScrollView testID="sheet" contentContainerStyle={styles.content}>
@@ -40,6 +44,15 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
   );
 }
 
+// The library's own two call themselves sliders, with no value.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, { pointerEvents: 'none' }]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
 const useStyles = themedStyles((theme) => ({
   background: {
     backgroundColor: theme.surface,
@@ -47,6 +60,14 @@ const useStyles = themedStyles((theme) => ({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  handle: { width: 40, backgroundColor: theme.quiet, opacity: 0.5 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    backgroundColor: theme.quiet,
+    opacity: 0.5,
+  },
   content: { gap: 14, padding: GUTTER, paddingTop: 2 },
 }));

@@ -41,7 +41,15 @@ export function Loading(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 32 },
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: 384,
+    width: '100%',
+    alignSelf: 'center',
+    padding: 32,
+  },
   disc: { padding: 26, borderRadius: 99, backgroundColor: theme.raised },
-  centred: { textAlign: 'center', maxWidth: 320 },
+  centred: { textAlign: 'center' },
 }));

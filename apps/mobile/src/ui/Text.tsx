@@ -33,7 +33,7 @@ export function Text({ variant = 'body', tone, style, ...rest }: Props): ReactNo
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      style={[VARIANTS[variant], { color }, style]}
+      style={[VARIANTS[variant], { color, minWidth: 0, maxWidth: '100%' }, style]}
       {...rest}
     />
   );

@@ -33,14 +33,24 @@ export function Card({ raised, style, ...rest }: StackProps & { raised?: boolean
   );
 }
 
+/** The label of a row or a card: its own words name it, so that what is seen is what is said. */
+export const READ_CONTENT = '';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Required, so that nothing can be tapped that a screen reader cannot name. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: ViewStyle;
   children?: ReactNode;
 }
 
-export function Touchable({ label, style, disabled, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  label,
+  style,
+  pressedStyle,
+  disabled,
+  ...rest
+}: TouchableProps): ReactNode {
   // On the web the space bar presses only buttons, though a keyboard's user expects it of choices.
   const choosesBySpace: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== ' ' || disabled) return;
@@ -50,10 +60,14 @@ export function Touchable({ label, style, disabled, ...rest }: TouchableProps): 
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label || undefined}
       disabled={disabled}
       onKeyDown={rest.role === 'checkbox' || rest.role === 'radio' ? choosesBySpace : undefined}
-      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.6 }]}
+      style={({ pressed }) => [
+        style,
+        pressed && pressedStyle,
+        (pressed || disabled) && { opacity: 0.6 },
+      ]}
       {...rest}
     />
   );

@@ -6,7 +6,7 @@ import { UserAvatar } from '../../session/UserAvatar';
 import { useNow } from '../../ui/clock';
 import { formatAge, joinFacts } from '../../ui/format';
 import { CheckIcon, FlagIcon, PingIcon, RouteIcon, type Icon } from '../../ui/icons';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { FONTS, TOUCH, useTheme } from '../../ui/theme';
 
@@ -30,7 +30,7 @@ export function FeedRow({
   const about = joinFacts(actor.simulated && 'Simulated', formatAge(created_at, useNow()));
   return (
     <Touchable
-      label={`${[name, verb, title].filter(Boolean).join(' ')}, ${about}`}
+      label={READ_CONTENT}
       style={{ paddingVertical: 9 }}
       onPress={() => router.push(`${opens}/${ref_id}`)}
     >

@@ -7,7 +7,7 @@ import { UserAvatar } from '../../session/UserAvatar';
 import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
 import { countOf } from '../../ui/format';
-import { Card, Column, Touchable } from '../../ui/layout';
+import { Card, Column, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { FRIENDSHIPS } from './friend-events';
 
@@ -26,7 +26,7 @@ export function Suggestions({ drivers }: { drivers: Suggestion[] }): ReactNode {
           return (
             <Card key={id} gap={10} style={{ width: 140 }}>
               <Touchable
-                label={`${username}, ${mutual}`}
+                label={READ_CONTENT}
                 style={{ alignItems: 'center' }}
                 onPress={() => router.push(`/u/${id}`)}
               >

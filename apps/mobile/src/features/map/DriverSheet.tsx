@@ -8,7 +8,7 @@ import { useRead } from '../../session/queries';
 import { Button, IconButton } from '../../ui/Button';
 import { joinFacts } from '../../ui/format';
 import { CloseIcon, NavigateIcon } from '../../ui/icons';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { FriendButton } from '../friends/FriendButton';
 import { useDistanceTo } from '../presence/presence-context';
@@ -31,7 +31,8 @@ export function DriverSheet({ userId, onClose }: { userId: string; onClose(): vo
     <Sheet label="Driver" onClose={onClose}>
       <Row gap={0}>
         <Touchable
-          label={`Open the profile of ${driver?.username}`}
+          label={READ_CONTENT}
+          accessibilityHint="Opens their profile"
           style={{ flex: 1 }}
           onPress={() => router.push(`/u/${userId}`)}
         >

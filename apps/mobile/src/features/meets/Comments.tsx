@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { Confirm } from '../../session/Confirm';
 import { Loaded } from '../../session/feedback';
 import { readOn, useMe, useReadPages } from '../../session/queries';
-import { UserAvatar } from '../../session/UserAvatar';
+import { AvatarButton } from '../../session/UserAvatar';
 import { Button, IconButton } from '../../ui/Button';
 import { useNow } from '../../ui/clock';
 import { formatAge, joinFacts } from '../../ui/format';
 import { MoreIcon, ReportIcon } from '../../ui/icons';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { openReport } from '../safety/report';
 import { isOn } from './wording';
@@ -62,13 +62,12 @@ function CommentRow({ comment, hostId, now }: RowProps): ReactNode {
   const [deleting, setDeleting] = useState(false);
   return (
     <Row testID="comment" gap={6} style={{ alignItems: 'flex-start' }}>
-      <Touchable
+      <AvatarButton
         label={`Open the profile of ${author.username}`}
-        style={{ padding: 4, marginLeft: -4 }}
+        user={author}
+        size={36}
         onPress={() => router.push(`/u/${author.id}`)}
-      >
-        <UserAvatar user={author} size={36} />
-      </Touchable>
+      />
       <Column gap={0} grow style={{ paddingTop: 2 }}>
         <Text variant="small">
           <Text variant="label" style={{ fontSize: 15 }}>{`${author.username}  `}</Text>

@@ -6,7 +6,7 @@ import { Dot, Tag, TypeTag } from '../../ui/Chip';
 import { useNow } from '../../ui/clock';
 import { joinFacts } from '../../ui/format';
 import { LockIcon } from '../../ui/icons';
-import { Card, Column, Row, Touchable } from '../../ui/layout';
+import { Card, Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { useDistanceTo } from '../presence/presence-context';
@@ -26,31 +26,10 @@ export function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
   );
   const mine = meet.host_id === useMe().id ? 'Hosting' : MY_ANSWERS[meet.my_rsvp];
   const going = `${rsvp_counts.going} going`;
-  const when = {
-    scheduled: `${clock}, ${note}`,
-    live: 'Happening now',
-    ended: 'Ended',
-    cancelled: 'Cancelled',
-  };
 
   return (
-    <Touchable
-      label={[title, when[status], where, is_private && 'Private', mine, going]
-        .filter(Boolean)
-        .join(', ')}
-      style={styles.target}
-      onPress={() => router.push(`/m/${id}`)}
-    >
+    <Touchable label={READ_CONTENT} style={styles.target} onPress={() => router.push(`/m/${id}`)}>
       <Card style={[styles.card, live && { borderColor: `${theme.live}66` }]}>
-        <Column gap={0} style={styles.time}>
-          <Row gap={6}>
-            {live && <Dot color={theme.live} size={9} />}
-            <Text variant="heading" role="none" tone={live ? 'live' : 'text'} style={styles.clock}>
-              {live ? 'Now' : clock}
-            </Text>
-          </Row>
-          {!live && <Text variant="small">{note}</Text>}
-        </Column>
         <Column gap={2} grow>
           <Text variant="strong" numberOfLines={2}>
             {title}
@@ -63,10 +42,21 @@ export function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
               <TypeTag key={type} type={type} />
             ))}
             <Row gap={5} style={styles.count}>
-              {is_private && <LockIcon color={theme.quiet} size={15} />}
+              {is_private && (
+                <LockIcon role="img" aria-label="Private" color={theme.quiet} size={15} />
+              )}
               <Text variant="small">{going}</Text>
             </Row>
           </Row>
+        </Column>
+        <Column gap={0} style={styles.time}>
+          <Row gap={6}>
+            {live && <Dot color={theme.live} size={9} />}
+            <Text variant="heading" role="none" tone={live ? 'live' : 'text'} style={styles.clock}>
+              {live ? 'Now' : clock}
+            </Text>
+          </Row>
+          {!live && <Text variant="small">{note}</Text>}
         </Column>
       </Card>
     </Touchable>
@@ -75,7 +65,8 @@ export function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   target: { paddingBottom: 8 },
-  card: { flexDirection: 'row', borderWidth: 1, borderColor: theme.surface },
+  // Reversed, so that a screen reader starts with the title.
+  card: { flexDirection: 'row-reverse', borderWidth: 1, borderColor: theme.surface },
   time: { width: 72 },
   clock: { fontSize: 24, lineHeight: 26, flexShrink: 1 },
   tags: { flexWrap: 'wrap', marginTop: 6 },

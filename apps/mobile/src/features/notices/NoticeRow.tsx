@@ -6,7 +6,7 @@ import { Dot } from '../../ui/Chip';
 import { useNow } from '../../ui/clock';
 import { formatAge, joinFacts } from '../../ui/format';
 import { BellIcon } from '../../ui/icons';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TOUCH, useTheme } from '../../ui/theme';
 
@@ -15,11 +15,7 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void
   const theme = useTheme();
   const about = joinFacts(title, formatAge(created_at, useNow()));
   return (
-    <Touchable
-      label={`${read ? '' : 'Unread. '}${about}. ${body}`}
-      style={{ paddingVertical: 9 }}
-      onPress={onPress}
-    >
+    <Touchable label={READ_CONTENT} style={{ paddingVertical: 9 }} onPress={onPress}>
       <Row>
         {actor ? (
           <UserAvatar user={actor} size={TOUCH} />
@@ -32,7 +28,11 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void
           <Text numberOfLines={4}>{body}</Text>
           <Text variant="small">{about}</Text>
         </Column>
-        {!read && <Dot color={theme.accentText} size={9} />}
+        {!read && (
+          <View accessible role="img" aria-label="Unread">
+            <Dot color={theme.accentText} size={9} />
+          </View>
+        )}
       </Row>
     </Touchable>
   );

@@ -2,7 +2,7 @@ import type { UserCard } from '@car-meet-map/contract/users';
 import type { ReactNode } from 'react';
 import { UserAvatar } from '../../session/UserAvatar';
 import { joinFacts } from '../../ui/format';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
 interface Props {
@@ -20,11 +20,7 @@ export function DriverRow({ driver, detail, online, onPress, mark, children }: P
   const about = joinFacts(driver.simulated && 'Simulated', detail);
   return (
     <Row gap={6}>
-      <Touchable
-        label={`${driver.username}, ${about}`}
-        onPress={onPress}
-        style={{ flex: 1, paddingVertical: 8 }}
-      >
+      <Touchable label={READ_CONTENT} onPress={onPress} style={{ flex: 1, paddingVertical: 8 }}>
         <Row>
           <UserAvatar user={driver} online={online} />
           <Column gap={0} grow>

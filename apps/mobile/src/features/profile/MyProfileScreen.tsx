@@ -13,7 +13,7 @@ import { Tag } from '../../ui/Chip';
 import { ChipChoice } from '../../ui/ChipChoice';
 import { Field, submitter, VERBATIM } from '../../ui/Field';
 import { ChevronIcon, PlusIcon, ShieldIcon } from '../../ui/icons';
-import { Touchable } from '../../ui/layout';
+import { READ_CONTENT, Touchable } from '../../ui/layout';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { LinkRow } from '../../ui/LinkRow';
 import { goBack } from '../../ui/navigation';
@@ -23,7 +23,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { DeleteAccountButton } from '../privacy/account-data';
 import { AvatarEditor } from './AvatarEditor';
-import { BuildCard, nameOf } from './BuildCard';
+import { BuildCard } from './BuildCard';
 import { SignOutButton } from './SignOutButton';
 import { MyVisibility } from './VisibilityChoice';
 
@@ -102,7 +102,8 @@ function MyGarage(): ReactNode {
           {items.map((vehicle) => (
             <Touchable
               key={vehicle.id}
-              label={`Edit ${nameOf(vehicle)}`}
+              label={READ_CONTENT}
+              accessibilityHint="Edits this vehicle"
               onPress={() => router.push(`/vehicle/${vehicle.id}`)}
             >
               <BuildCard

@@ -4,7 +4,6 @@ import {
   type RouteScope,
   type RouteSummary,
 } from '@car-meet-map/contract/routes';
-import { LegendList } from '@legendapp/list/react-native';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ConnectionBanner, Loaded } from '../../session/feedback';
@@ -14,7 +13,8 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { formatDistance, formatDuration, joinFacts } from '../../ui/format';
 import { PlusIcon, RouteIcon } from '../../ui/icons';
-import { Card, Column, Row, Touchable } from '../../ui/layout';
+import { Card, Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
@@ -52,7 +52,11 @@ export function RoutesScreen(): ReactNode {
     <Screen list title="Routes" action={actions}>
       <Column gap={6} style={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}>
         <ConnectionBanner />
-        <Row role="radiogroup" aria-label="Whose routes" gap={6}>
+        <Row
+          role="radiogroup"
+          aria-label="Whose routes"
+          style={{ flexWrap: 'wrap', columnGap: 6, rowGap: 0 }}
+        >
           {ROUTE_SCOPES.map((each) => (
             <Chip
               key={each}
@@ -69,15 +73,12 @@ export function RoutesScreen(): ReactNode {
           items.length === 0 ? (
             <StateMessage icon={RouteIcon} title="No routes yet" body={SCOPES[scope][1]} />
           ) : (
-            <LegendList
+            <List
               key={scope}
-              data={items}
-              recycleItems={false}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => <RouteCard route={item} />}
-              estimatedItemSize={104}
+              entries={items}
+              rowHeight={104}
+              renderRow={(route) => <RouteCard route={route} />}
               onEndReached={() => readOn(routes)}
-              style={{ flex: 1 }}
             />
           )
         }
@@ -99,8 +100,8 @@ function RouteCard({ route }: { route: RouteSummary }): ReactNode {
   );
   return (
     <Touchable
-      label={`${title}, ${facts}`}
-      style={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
+      label={READ_CONTENT}
+      style={{ paddingBottom: 8 }}
       onPress={() => router.push(`/r/${id}`)}
     >
       <Card gap={2}>
