@@ -178,7 +178,7 @@ test("onboarding states the age limit, and opens the operator's pages", async ({
   server,
   open,
 }) => {
-  const phone = await open(await server.signIn('newcomer@example.com'));
+  const phone = await open(await server.signIn('adult@example.com'));
   await expect(phone.text(/you are 18 or older and accept the terms/)).toBeVisible();
   await phone.page.evaluate(() => (window.open = (url) => void (window.opened = url)));
   for (const [name, url] of [
