@@ -1,4 +1,4 @@
-import type { VehicleType } from '@car-meet-map/contract/vehicles';
+import { VEHICLE_TYPES, type VehicleType } from '@car-meet-map/contract/vehicles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Row, Touchable } from './layout';
@@ -31,6 +31,30 @@ export function Chip({ label, role, selected, dot, onPress }: ChipProps): ReactN
       </Row>
     </Touchable>
   );
+}
+
+interface TypeChecksProps {
+  chosen: VehicleType[];
+  onChange(chosen: VehicleType[]): void;
+}
+
+/** A chip for each vehicle type, of which any number can be chosen. */
+export function TypeChecks({ chosen, onChange }: TypeChecksProps): ReactNode {
+  const colors = useTheme().types;
+  return VEHICLE_TYPES.map((type) => (
+    <Chip
+      key={type}
+      role="checkbox"
+      label={type}
+      dot={colors[type]}
+      selected={chosen.includes(type)}
+      onPress={() =>
+        onChange(
+          chosen.includes(type) ? chosen.filter((other) => other !== type) : [...chosen, type],
+        )
+      }
+    />
+  ));
 }
 
 interface GroupProps {

@@ -1,4 +1,4 @@
-import { cleanLine, visibleLength } from '@car-meet-map/contract/text';
+import { cleanLine, cleanParagraphs, visibleLength } from '@car-meet-map/contract/text';
 import { useState, type ReactNode } from 'react';
 import {
   useController,
@@ -58,7 +58,7 @@ export function Field<Values extends FieldValues, Output>(props: Props<Values, O
   const [focused, setFocused] = useState(false);
   const [theme, styles] = [useTheme(), useStyles()];
   const text = String(value ?? '');
-  const length = limit ? visibleLength(cleanLine(text)) : 0;
+  const length = limit ? visibleLength((lines ? cleanParagraphs : cleanLine)(text)) : 0;
 
   return (
     <Column gap={6}>

@@ -58,14 +58,22 @@ export function Announcement({ meet }: { meet: Meet }): ReactNode {
   );
 }
 
-export function AnnounceDialog({ meet, onClose }: { meet: Meet; onClose(): void }): ReactNode {
+interface DialogProps {
+  meet: Meet;
+  open: boolean;
+  onClose(): void;
+}
+
+/** Stays mounted while closed, so that a stray tap beside it loses nothing. */
+export function AnnounceDialog({ meet, open, onClose }: DialogProps): ReactNode {
   const form = useForm({
     resolver: yupResolver(announce.body),
-    defaultValues: { body: meet.announcement?.body ?? '' },
+    values: { body: meet.announcement?.body ?? '' },
   });
   const pinning = useWrite(announce, { form, refreshes: [getMeet], onDone: onClose });
   const send = (body: { body: string }): void =>
     pinning.send({ params: { meetId: meet.id }, body });
+  if (!open) return null;
   return (
     <Dialog
       title="Tell your guests"

@@ -60,7 +60,7 @@ export function HostTools({ meet }: { meet: Meet }): ReactNode {
           </Touchable>
         ))}
       </Row>
-      {open === 'announce' && <AnnounceDialog meet={meet} onClose={close} />}
+      <AnnounceDialog meet={meet} open={open === 'announce'} onClose={close} />
       {open === 'code' && (
         <Confirm
           title="Replace the code?"

@@ -1,10 +1,8 @@
 import { listRoutes } from '@car-meet-map/contract/routes';
-import { VEHICLE_TYPES } from '@car-meet-map/contract/vehicles';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useReadAll } from '../../session/queries';
-import { Chip, ChipGroup } from '../../ui/Chip';
-import { useTheme } from '../../ui/theme';
+import { Chip, ChipGroup, TypeChecks } from '../../ui/Chip';
 import type { MeetForm } from './meet-form';
 
 interface Props {
@@ -27,27 +25,13 @@ export function AudienceChoice({ form: { control } }: Props): ReactNode {
 
 export function TypesChoice({ form: { control } }: Props): ReactNode {
   const { value = [], onChange } = useController({ control, name: 'types' }).field;
-  const colors = useTheme().types;
   return (
     <ChipGroup
       role="group"
       label="Vehicles"
       hint={value.length === 0 ? 'With none chosen, all are welcome.' : undefined}
     >
-      {VEHICLE_TYPES.map((type) => (
-        <Chip
-          key={type}
-          role="checkbox"
-          label={type}
-          dot={colors[type]}
-          selected={value.includes(type)}
-          onPress={() =>
-            onChange(
-              value.includes(type) ? value.filter((other) => other !== type) : [...value, type],
-            )
-          }
-        />
-      ))}
+      <TypeChecks chosen={value} onChange={onChange} />
     </ChipGroup>
   );
 }

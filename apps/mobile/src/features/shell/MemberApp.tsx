@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { preloadScreens } from '../../platform/screen-code';
 import { useOpenSocket } from '../../session/account';
 import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { useFriendEvents } from '../friends/friend-events';
@@ -15,6 +16,7 @@ export function MemberApp(): ReactNode {
   useOpenSocket();
   useFriendEvents();
   usePushes();
+  useEffect(preloadScreens, []);
   return (
     <PresenceProvider>
       <LiveMapProvider>
