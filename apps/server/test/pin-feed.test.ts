@@ -138,3 +138,16 @@ test('while its audience cannot be reloaded, a pin stops moving and then comes d
   driver.setAccess(access('everyone'));
   assert.equal(shown(), 57.2);
 });
+
+test('a reader that is behind by more departures than the board remembers still loses its pins', () => {
+  const board = new Board();
+  const [gone, busy] = [publicDriver(board, 'gone'), publicDriver(board, 'busy')];
+  const { viewer, pins } = viewerOf(board);
+  viewer.watch([11, 57, 12, 58]);
+  gone.move({ lat: 57.5, lng: 11.5 }, 0);
+  viewer.update(0);
+  gone.conceal();
+  for (let lap = 0; lap < 5000; lap++) busy.move({ lat: 10 + (lap % 2), lng: 10 }, 0);
+  viewer.update(0);
+  assert.equal(pins.size, 0);
+});

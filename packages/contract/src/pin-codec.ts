@@ -8,7 +8,7 @@
  *             PLACE   lat, lng
  *             REMOVE  nothing
  *
- * A slot is a small number that stands for one pin on one socket. Coordinates are in 1e-5 degrees
+ * A slot is a small number that stands for one pin until it is removed. Coordinates are in 1e-5 degrees
  * (about a metre), so a typical move takes four or five bytes. A move is dated by its frame.
  */
 import type { Pin, PinCard, PinEvent } from './presence.ts';

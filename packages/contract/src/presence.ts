@@ -1,6 +1,6 @@
 import { number, object, tuple, type InferType } from 'yup';
 import { coordinates } from './fields.ts';
-import type { LatLng } from './geometry.ts';
+import type { BBox, LatLng } from './geometry.ts';
 import { channel, clientMessage, type ClientMessage } from './socket.ts';
 import { MINUTE, SECOND } from './time.ts';
 import type { UserCard } from './users.ts';
@@ -50,15 +50,24 @@ export const presenceChannel = channel<PresenceEvent>('presence');
 const BOX = 'The box must be four numbers: west, south, east, north.';
 const edge = number().typeError(BOX).min(-1e6, BOX).max(1e6, BOX).required(BOX);
 
-export const watchBox = clientMessage(
-  { type: 'subscribe', channel: 'presence' },
-  object({
-    bbox: tuple([edge, edge, edge, edge])
-      .typeError(BOX)
-      .required(BOX)
-      .test('upright', 'South must not be above north.', (box) => !(box?.[1] > box?.[3])),
-  }),
-);
+const isWithin = (value: unknown, bound: number): boolean =>
+  typeof value === 'number' && Math.abs(value) <= bound;
+
+const box = object({
+  bbox: tuple([edge, edge, edge, edge])
+    .typeError(BOX)
+    .required(BOX)
+    .test('upright', 'South must not be above north.', (edges) => !(edges?.[1] > edges?.[3])),
+});
+
+export const watchBox: ClientMessage<InferType<typeof box>> = {
+  ...clientMessage({ type: 'subscribe', channel: 'presence' }, box),
+  isValid(raw): raw is InferType<typeof box> {
+    const { bbox } = raw as { bbox?: BBox };
+    const isFour = Array.isArray(bbox) && bbox.length === 4;
+    return isFour && bbox.every((each) => isWithin(each, 360)) && bbox[1] <= bbox[3];
+  },
+};
 
 export const unwatchBox = clientMessage({ type: 'unsubscribe', channel: 'presence' }, object({}));
 
@@ -75,9 +84,6 @@ const fix = object({
   accuracy: number().typeError('The accuracy must be a number of metres.').nullable(),
 });
 export type Fix = InferType<typeof fix>;
-
-const isWithin = (value: unknown, bound: number): boolean =>
-  typeof value === 'number' && Math.abs(value) <= bound;
 
 export const position: ClientMessage<Fix> = {
   ...clientMessage({ type: 'position' }, fix),

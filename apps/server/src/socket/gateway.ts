@@ -14,6 +14,7 @@ import type { Context } from '../features/context.ts';
 import { messageForUsers, sessionsEnded } from '../features/events.ts';
 import { onMessage, type MessageHandler } from '../features/feature.ts';
 import type { SocketConnection } from './connection.ts';
+import { Outbox } from './outbox.ts';
 import { Peer, type PeerHost } from './peer.ts';
 import { recoverAfterBreaks } from './recovery.ts';
 
@@ -33,9 +34,11 @@ export class SocketGateway {
   readonly #byUser = new Map<string, SocketConnection[]>();
   /** A sign-out can commit while a socket's token is being looked up. */
   readonly #justEnded = new Set<string>();
+  readonly #outbox: Outbox;
   readonly #checkTimer: NodeJS.Timeout;
 
   constructor(context: Context, server: Server, messages: MessageHandler[]) {
+    this.#outbox = new Outbox(context.clock);
     const pong = onMessage(ping, (connection) => connection.send({ type: 'pong' }));
     const handlers = new Map([pong, ...messages].map((each) => [keyOf(each.kind.tag), each]));
     const host: PeerHost = {
@@ -47,7 +50,7 @@ export class SocketGateway {
 
     server.on('upgrade', (request, stream, head) => {
       this.#sockets.handleUpgrade(request, stream, head, (socket) => {
-        const peer = new Peer(socket, host);
+        const peer = new Peer(socket, stream, host);
         this.#peers.add(peer);
         socket.on('close', () => this.#peers.delete(peer));
       });
@@ -66,7 +69,8 @@ export class SocketGateway {
     context.bus.subscribe(messageForUsers, ({ userIds, message }) => {
       const frame = JSON.stringify(message);
       for (const userId of userIds) {
-        for (const connection of this.#byUser.get(userId) ?? []) connection.sendFrame(frame);
+        for (const connection of this.#byUser.get(userId) ?? [])
+          this.#outbox.send(connection, frame);
       }
     });
   }
@@ -77,6 +81,7 @@ export class SocketGateway {
 
   close(): void {
     clearInterval(this.#checkTimer);
+    this.#outbox.stop();
     this.#sockets.close();
     for (const peer of this.#peers) peer.close(CLOSE_GOING_AWAY, 'The server is stopping.');
     for (const socket of this.#sockets.clients) socket.terminate();

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { ApiError, invalid } from '@car-meet-map/contract/errors';
 import { parseInput, parseJson } from '@car-meet-map/contract/parse';
 import {
@@ -30,6 +31,7 @@ export interface PeerHost {
 /** One socket from its first byte: signs it in, then handles its messages in order. */
 export class Peer {
   readonly #socket: WebSocket;
+  readonly #stream: Duplex;
   readonly #host: PeerHost;
   readonly #signInTimer: NodeJS.Timeout;
   #connection?: SocketConnection;
@@ -38,8 +40,9 @@ export class Peer {
   #messagesSinceCheck = 0;
   #answeredPing = true;
 
-  constructor(socket: WebSocket, host: PeerHost) {
+  constructor(socket: WebSocket, stream: Duplex, host: PeerHost) {
     this.#socket = socket;
+    this.#stream = stream;
     this.#host = host;
     this.#signInTimer = setTimeout(
       () => this.close(CLOSE_POLICY_VIOLATION, 'Sign in first.'),
@@ -115,7 +118,7 @@ export class Peer {
     if (caller && !caller.isMember) {
       return this.close(CLOSE_POLICY_VIOLATION, 'Choose a username first.');
     }
-    const connection = caller && new SocketConnection(this.#socket, caller);
+    const connection = caller && new SocketConnection(this.#socket, this.#stream, caller);
     if (!connection || !this.#host.admit(connection)) {
       return this.close(CLOSE_SIGNED_OUT, 'Sign in to continue.');
     }

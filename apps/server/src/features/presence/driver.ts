@@ -3,7 +3,7 @@ import { Audience } from '../../policy/audience.ts';
 import type { Connection } from '../feature.ts';
 import type { DriverAccess } from './access.ts';
 import type { Board } from './board.ts';
-import { Pin } from './pin.ts';
+import type { Pin } from './pin.ts';
 import type { PresenceSave } from './stored.ts';
 
 /** How long a pin stays up on an audience that is known to be out of date. */
@@ -35,7 +35,7 @@ export class Driver {
 
   constructor(board: Board, userId: string) {
     this.#board = board;
-    this.pin = new Pin(userId);
+    this.pin = board.createPin(userId);
   }
 
   /** Who may know that this driver is online. Undefined until that has been loaded. */

@@ -18,6 +18,9 @@ import { savePresence, type PresenceSave } from './stored.ts';
 const UPKEEP_INTERVAL_MS = SECOND;
 const SAVE_INTERVAL_MS = 5 * SECOND;
 
+/** Building one statement holds up the sockets, so it is kept short. */
+const SAVES_PER_STATEMENT = 1000;
+
 /** Everyone who is live on this process, held in memory. No position costs a query. */
 export class LiveDrivers {
   readonly board = new Board();
@@ -32,6 +35,8 @@ export class LiveDrivers {
   readonly #upkeepTimer: NodeJS.Timeout;
   #saving?: Promise<void>;
   #saveDueAt = 0;
+  /** Went online or offline, which is saved ahead of the rest. */
+  readonly #saveSoon = new Set<Driver>();
 
   constructor(context: Context) {
     this.#context = context;
@@ -114,7 +119,7 @@ export class LiveDrivers {
     this.#exchange?.mirror.stop();
     this.#exchange?.publisher.flush();
     await this.#saving;
-    await this.#save();
+    await this.#save([...this.#drivers.values()]);
   }
 
   #now(): number {
@@ -136,6 +141,7 @@ export class LiveDrivers {
     this.#replaceConnection(driver);
     driver.conceal();
     this.#toldOnline.delete(driver);
+    driver.unsaved = false;
     this.#drivers.delete(driver.pin.userId);
   }
 
@@ -165,7 +171,7 @@ export class LiveDrivers {
 
     if (isNews) this.#toldOnline.set(driver, after);
     else if (after.size === 0) this.#toldOnline.delete(driver);
-    this.#saveDueAt = 0;
+    this.#saveSoon.add(driver);
   }
 
   #upkeep(): void {
@@ -176,13 +182,22 @@ export class LiveDrivers {
         this.#announce(driver);
       }
     }
-    if (now < this.#saveDueAt || this.#saving) return;
-    this.#saveDueAt = now + SAVE_INTERVAL_MS;
-    this.#saving = this.#save().finally(() => (this.#saving = undefined));
+    if (this.#saving) return;
+    const allAreDue = now >= this.#saveDueAt;
+    if (allAreDue) this.#saveDueAt = now + SAVE_INTERVAL_MS;
+    const due = allAreDue ? [...this.#drivers.values()] : [...this.#saveSoon];
+    this.#saveSoon.clear();
+    this.#saving = this.#save(due).finally(() => (this.#saving = undefined));
   }
 
-  async #save(): Promise<void> {
-    const changed = [...this.#drivers.values()].filter((driver) => driver.unsaved);
+  async #save(drivers: Driver[]): Promise<void> {
+    for (let start = 0; start < drivers.length; start += SAVES_PER_STATEMENT) {
+      await this.#saveTogether(drivers.slice(start, start + SAVES_PER_STATEMENT));
+    }
+  }
+
+  async #saveTogether(drivers: Driver[]): Promise<void> {
+    const changed = drivers.filter((driver) => driver.unsaved);
     const saves = changed.flatMap((driver) => driver.toSave() ?? []);
     for (const driver of changed) driver.unsaved = false;
     try {

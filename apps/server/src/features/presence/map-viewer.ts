@@ -10,7 +10,7 @@ import {
   type PinCount,
 } from '@car-meet-map/contract/presence';
 import type { Connection } from '../feature.ts';
-import type { Board } from './board.ts';
+import { cellKeyOf, type Board } from './board.ts';
 import { countPins } from './counts.ts';
 import type { Pin } from './pin.ts';
 import { PinFeed, type PinScope } from './pin-feed.ts';
@@ -29,24 +29,22 @@ const NOTHING: PinScope = { includes: () => false, visitChanged: () => {} };
 
 class BoxScope implements PinScope {
   readonly wide: boolean;
-  readonly #board: Board;
-  readonly #box: BBox;
+  readonly area: { board: Board; box: BBox };
   readonly #viewerId: string;
 
   constructor(board: Board, box: BBox, viewerId: string) {
-    this.#board = board;
-    this.#box = box;
+    this.area = { board, box };
     this.#viewerId = viewerId;
     this.wide = boxWidthMetres(box) > MAX_DETAILED_BOX_M || boxHeightMetres(box) > MAX_HEIGHT_M;
   }
 
   includes(pin: Pin): boolean {
-    if (!boxContains(this.#box, pin)) return false;
+    if (!boxContains(this.area.box, pin)) return false;
     return this.wide ? pin.audience.friends.has(this.#viewerId) : this.#maySee(pin);
   }
 
   visitChanged(since: number, visitor: (pin: Pin) => void): void {
-    this.#board.visit(this.#box, since, visitor);
+    this.area.board.visit(this.area.box, since, visitor);
   }
 
   counts(): PinCount[] {
@@ -54,7 +52,7 @@ class BoxScope implements PinScope {
     this.visitChanged(0, (pin) => {
       if (this.#maySee(pin) && !this.includes(pin)) others.push(pin);
     });
-    return countPins(others, this.#box);
+    return countPins(others, this.area.box);
   }
 
   /** The phone draws its own pin, from its own receiver. */
@@ -65,6 +63,7 @@ class BoxScope implements PinScope {
 
 /** One socket's view of the main map. */
 export class MapViewer implements Watcher {
+  place = 0;
   readonly #board: Board;
   readonly #connection: Connection;
   readonly #feed: PinFeed;
@@ -83,6 +82,7 @@ export class MapViewer implements Watcher {
   }
 
   watch(box: BBox | undefined): void {
+    if (box) this.place = cellKeyOf(box[1], box[0]);
     this.#scope = box && new BoxScope(this.#board, box, this.#connection.userId);
   }
 

@@ -4,10 +4,10 @@ import type { Pin } from './pin.ts';
 
 /** Gathers one socket's changes for a tick, and sends them as one frame. */
 export interface PinWriter {
-  show(slot: number, pin: Pin, now: number): void;
+  show(pin: Pin, now: number): void;
   /** `sawLastStep` says whether the viewer has the position just before this one. */
-  move(slot: number, pin: Pin, sawLastStep: boolean, now: number): void;
-  remove(slot: number, pin: Pin, now: number): void;
+  move(pin: Pin, sawLastStep: boolean, now: number): void;
+  remove(pin: Pin, now: number): void;
   flush(): void;
 }
 
@@ -21,15 +21,15 @@ export class JsonPinWriter implements PinWriter {
     this.#opening = `{"channel":${JSON.stringify(channel)}`;
   }
 
-  show(_slot: number, pin: Pin): void {
+  show(pin: Pin): void {
     this.#messages.push(`${this.#opening},"event":"UPDATE","new":${pin.json}}`);
   }
 
-  move(slot: number, pin: Pin): void {
-    this.show(slot, pin);
+  move(pin: Pin): void {
+    this.show(pin);
   }
 
-  remove(_slot: number, pin: Pin): void {
+  remove(pin: Pin): void {
     this.#messages.push(`${this.#opening},"event":"DELETE","old":{"user_id":"${pin.userId}"}}`);
   }
 
@@ -52,20 +52,20 @@ export class CompactPinWriter implements PinWriter {
     this.#connection = connection;
   }
 
-  show(slot: number, pin: Pin, now: number): void {
+  show(pin: Pin, now: number): void {
     this.#open(now);
-    encoder.show(slot, pin.latUnits, pin.lngUnits, now - pin.updatedAt, pin.encodedCard);
+    encoder.show(pin.slot, pin.latUnits, pin.lngUnits, now - pin.updatedAt, pin.encodedCard);
   }
 
-  move(slot: number, pin: Pin, sawLastStep: boolean, now: number): void {
+  move(pin: Pin, sawLastStep: boolean, now: number): void {
     this.#open(now);
-    if (sawLastStep) encoder.move(slot, pin.latStep, pin.lngStep);
-    else encoder.place(slot, pin.latUnits, pin.lngUnits);
+    if (sawLastStep) encoder.move(pin.slot, pin.latStep, pin.lngStep);
+    else encoder.place(pin.slot, pin.latUnits, pin.lngUnits);
   }
 
-  remove(slot: number, _pin: Pin, now: number): void {
+  remove(pin: Pin, now: number): void {
     this.#open(now);
-    encoder.remove(slot);
+    encoder.remove(pin.slot);
   }
 
   flush(): void {

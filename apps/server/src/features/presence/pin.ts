@@ -11,8 +11,11 @@ const NO_CARD: PinCard = { username: '', photo_url: null, vehicle_type: null, si
  */
 export class Pin {
   readonly userId: string;
+  /** The small number that stands for this pin in the compact encoding. */
+  readonly slot: number;
   /** The revision of the latest change of any kind. */
   revision = 0;
+  previousRevision = 0;
   /** Undefined while the pin is down. */
   cell: Cell | undefined = undefined;
   older: Pin | undefined = undefined;
@@ -22,6 +25,10 @@ export class Pin {
   lat = 0;
   lng = 0;
   updatedAt = 0;
+  /** Where the last step began. */
+  readonly before = { lat: 0, lng: 0 };
+  /** Whether the latest change was a step of a pin that was already up. */
+  justStepped = false;
 
   /** The position in the compact encoding's units, and the step that led to it. */
   latUnits = 0;
@@ -39,8 +46,14 @@ export class Pin {
   #encodedCard?: { of: PinCard; bytes: Uint8Array };
   #json?: { revision: number; text: string };
 
-  constructor(userId: string) {
+  constructor(userId: string, slot: number) {
     this.userId = userId;
+    this.slot = slot;
+  }
+
+  /** For a pin that changed after a revision: whether one step is all that happened. */
+  onlySteppedAfter(revision: number): boolean {
+    return this.justStepped && this.previousRevision <= revision;
   }
 
   get encodedCard(): Uint8Array {
