@@ -19,6 +19,9 @@ export const NOTICE_TYPES = [
 ] as const;
 export type NoticeType = (typeof NOTICE_TYPES)[number];
 
+/** Android's notification channel, which the app creates and each push names. */
+export const PUSH_CHANNEL = 'notices';
+
 const pushPayload = object({
   title: string().defined(),
   body: string().defined(),

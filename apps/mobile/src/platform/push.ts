@@ -1,4 +1,4 @@
-import type { PushPayload } from '@car-meet-map/contract/notices';
+import { PUSH_CHANNEL, type PushPayload } from '@car-meet-map/contract/notices';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 export async function getPushToken(ask: boolean): Promise<string | undefined> {
   // Android asks only once the app has a channel.
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
+    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
       name: 'Meets and pings',
       importance: Notifications.AndroidImportance.HIGH,
     });

@@ -1,3 +1,4 @@
+import { PUSH_CHANNEL } from '@car-meet-map/contract/notices';
 import { SECOND } from '@car-meet-map/contract/time';
 import DataLoader from 'dataloader';
 import { Expo, type ExpoPushMessage, type ExpoPushTicket } from 'expo-server-sdk';
@@ -39,7 +40,7 @@ export function expoPushSender(accessToken?: string): PushSender {
     async send(to, payload) {
       if (!Expo.isExpoPushToken(to)) return { outcome: 'unregistered' };
       const urgency = { sound: 'default', priority: 'high', ttl: KEEP_TRYING_SECONDS } as const;
-      return batches.load({ to, ...payload, ...urgency });
+      return batches.load({ to, channelId: PUSH_CHANNEL, ...payload, ...urgency });
     },
 
     async findUnregistered(receipts) {
