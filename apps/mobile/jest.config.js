@@ -13,7 +13,7 @@ const project = (platform) => {
     transformIgnorePatterns: [
       preset.transformIgnorePatterns[0].replace(
         '(?!(',
-        '(?!(@rnmapbox|@gorhom|lucide-|supercluster|kdbush|d3-|',
+        '(?!(@rnmapbox|@gorhom|lucide-|supercluster|kdbush|d3-|@sentry|',
       ),
       ...preset.transformIgnorePatterns.slice(1),
     ],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@car-meet-map/contract/time';
 import { addVehicle, listVehicles } from '@car-meet-map/contract/vehicles';
-import { scrub } from '../src/services/log.ts';
+import { scrub } from '@car-meet-map/contract/scrub';
 import { startTestServer } from './support/server.ts';
 
 const server = await startTestServer();

@@ -12,6 +12,8 @@ export const serverConfig = object({
   /** The operator's own pages, where they have named them. */
   terms_url: string().nullable().defined(),
   privacy_url: string().nullable().defined(),
+  /** Where the app reports its errors. Null turns reporting off. */
+  sentry_dsn: string().nullable().defined(),
   map: object({
     /** Each style is a full URL, or a path on this server. */
     styles: object({ dark: string().defined(), light: string().defined() }),

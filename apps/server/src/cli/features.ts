@@ -48,6 +48,7 @@ export async function createFeatures(
       local_inbox: !settings.SMTP_URL,
       terms_url: settings.TERMS_URL ?? null,
       privacy_url: settings.PRIVACY_URL ?? null,
+      sentry_dsn: settings.SENTRY_DSN ?? null,
       map: mapConfig(regions.home, settings.MAP_STYLE_URL, settings.MAP_STYLE_URL_LIGHT),
     })),
     accountsFeature(context),

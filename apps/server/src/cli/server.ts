@@ -15,6 +15,7 @@ import { OperatorError } from '../operator-error.ts';
 import { localBus } from '../services/bus.ts';
 import { systemClock, type Clock } from '../services/clock.ts';
 import { openCluster } from '../services/cluster/cluster.ts';
+import { startErrorReports } from '../services/error-reports.ts';
 import { expoPushSender } from '../services/expo-push.ts';
 import { filesFolder, folderStore } from '../services/files.ts';
 import { JobQueue, type Job } from '../services/jobs.ts';
@@ -55,6 +56,13 @@ export async function startServer(
   // Undone in reverse: stop taking work, let features save, then close the queue and the database.
   await using started = new AsyncDisposableStack();
 
+  let { log = createLog(settings.LOG_LEVEL) } = options;
+  if (settings.SENTRY_DSN) {
+    const reports = await startErrorReports(settings.SENTRY_DSN, log);
+    started.defer(async () => void (await reports.stop()));
+    log = reports.log;
+  }
+
   const server = await listen(settings);
   started.defer(() => closeServer(server));
   const { port } = server.address() as AddressInfo;
@@ -67,7 +75,12 @@ export async function startServer(
   await refuseMixingDemoData(database.db, options.demo ?? false);
   if (!settings.DATABASE_URL) started.use(await offerSnapshots(database.db, settings.DATA_DIR));
 
-  const context = createContext(settings, options, database, publicUrlOf(settings, port));
+  const context = createContext(
+    settings,
+    { ...options, log },
+    database,
+    publicUrlOf(settings, port),
+  );
   const cluster = await openCluster(settings, context.log);
   if (cluster) {
     started.defer(() => cluster.leave());
@@ -127,11 +140,11 @@ export function createMailer(settings: Settings): Mailer {
 
 function createContext(
   settings: Settings,
-  options: ServerOptions,
+  options: ServerOptions & { log: Log },
   { db, queueConnection }: Database,
   publicUrl: string,
 ): Context {
-  const { clock = systemClock, log = createLog(settings.LOG_LEVEL) } = options;
+  const { clock = systemClock, log } = options;
   return {
     db,
     clock,

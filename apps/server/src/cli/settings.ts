@@ -68,7 +68,11 @@ const schema = object({
   MAP_STYLE_URL: url('http', 'https'),
   MAP_STYLE_URL_LIGHT: url('http', 'https'),
   TERRAIN_URL: url('http', 'https').default('https://elevation-tiles-prod.s3.amazonaws.com/skadi'),
-  SENTRY_DSN: url('http', 'https'),
+  SENTRY_DSN: string().matches(
+    // The app is given it, so it may hold no secret key.
+    /^https?:\/\/\w+@[\w.-]+(:\d+)?(\/[\w.-]+)*\/\d+$/,
+    'SENTRY_DSN must look like https://KEY@HOST/PROJECT_NUMBER',
+  ),
   TRUSTED_PROXIES: string().test(
     'addresses',
     'TRUSTED_PROXIES must be addresses or ranges, like 127.0.0.1,10.0.0.0/8',

@@ -1,7 +1,8 @@
+import { scrub } from '@car-meet-map/contract/scrub';
 import { SECOND } from '@car-meet-map/contract/time';
 import { fromKysely, PgBoss, type ConstructorOptions } from 'pg-boss';
 import type { Tx } from '../db/transaction.ts';
-import { scrub, type Log } from './log.ts';
+import type { Log } from './log.ts';
 
 export interface Job<Data extends object> {
   readonly name: string;

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountProvider } from '../../session/account';
+import { ErrorReports } from '../../session/error-reports';
 import { useToken } from '../../session/sign-in';
 import { useFontsSettled } from '../../ui/fonts';
 import { useTheme } from '../../ui/theme';
@@ -18,6 +19,7 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <StatusBar style="auto" />
       <AccountProvider key={token} token={token}>
+        <ErrorReports />
         {token ? (
           <AccountGate>
             <MemberApp />
