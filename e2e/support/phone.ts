@@ -8,6 +8,8 @@ export async function openPhone(
 ) {
   const context = await browser.newContext({
     baseURL,
+    // Installing it copies the whole app, which only the offline tests need.
+    serviceWorkers: 'block',
     ...(at && { permissions: ['geolocation'], geolocation: coordinates(at) }),
     storageState: {
       cookies: [],

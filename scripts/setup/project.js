@@ -5,7 +5,9 @@ const WEB_APP_SOURCES = [
   'package-lock.json',
   'packages/client/src',
   'packages/contract/src',
-  ...['app.config.ts', 'public', 'scripts', 'src'].map((path) => `apps/mobile/${path}`),
+  ...['app.config.ts', 'assets', 'public', 'scripts', 'service-worker', 'src'].map(
+    (path) => `apps/mobile/${path}`,
+  ),
 ];
 
 /** Expo's commands need no account and no network. */

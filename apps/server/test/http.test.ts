@@ -23,6 +23,12 @@ test('a repeated key returns the first result, for that user and body, for a day
   assert.deepEqual([raced, await send(user)], [first, first]);
   assert.equal((await user.call(listVehicles)).items.length, 1);
 
+  const probe = (year) =>
+    user.call(addVehicle, { body: { ...body, year }, idempotencyKey: 'key', probe: true });
+  assert.deepEqual(await probe(body.year), first);
+  await assert.rejects(probe(1970), { status: 404 });
+  assert.equal((await user.call(listVehicles)).items.length, 1);
+
   assert.equal((await send(other)).owner_id, other.id);
   assert.equal((await send(user, { year: 2000 })).year, 2000);
   server.clock.advance(DAY);

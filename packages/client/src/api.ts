@@ -34,6 +34,8 @@ export type Input<E extends Endpoint> = Part<'params', ParamsOf<E>> &
   Part<'query', QueryOf<E>> &
   Part<'body', E extends { upload: object } ? Upload : BodyOf<E>> & {
     idempotencyKey?: string;
+    /** Asks only whether this POST has been made with this key. */
+    probe?: boolean;
     signal?: AbortSignal;
   };
 
@@ -48,6 +50,7 @@ interface AnyInput {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
+  probe?: boolean;
   idempotencyKey?: string;
   signal?: AbortSignal;
 }
@@ -102,6 +105,7 @@ export class Api {
     }
     const headers = this.authHeaders;
     if (input.idempotencyKey) headers['idempotency-key'] = input.idempotencyKey;
+    if (input.probe) headers['idempotency-probe'] = 'true';
     if (input.body !== undefined) {
       headers['content-type'] = endpoint.upload ? 'application/octet-stream' : 'application/json';
     }

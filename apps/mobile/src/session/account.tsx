@@ -19,7 +19,8 @@ import {
 import { onForegroundChange } from '../platform/foreground';
 import { watchNetwork } from '../platform/network';
 import { SERVER_URL } from '../platform/server-url';
-import { forgetToken } from './sign-in';
+import { restoreReads, saveReads } from './saved-reads';
+import { forgetToken, isKeptToken } from './sign-in';
 
 onlineManager.setEventListener(watchNetwork);
 focusManager.setEventListener(onForegroundChange);
@@ -56,8 +57,21 @@ function createAccount(token = ''): Account {
 
 /** Give it the token as its `key`, so that no cache or socket passes from one driver to the next. */
 export function AccountProvider(props: { token?: string; children: ReactNode }): ReactNode {
-  const [account] = useState(() => createAccount(props.token));
+  const { token } = props;
+  const [account] = useState(() => createAccount(token));
+  const [restored, setRestored] = useState(!token);
   useEffect(() => () => account.queries.clear(), [account]);
+  useEffect(() => {
+    if (!token) return undefined;
+    let stopSaving: (() => void) | undefined;
+    const restoring = restoreReads(account.queries).then(() => {
+      stopSaving = saveReads(account.queries, () => isKeptToken(token));
+      setRestored(true);
+    });
+    return () => void restoring.then(() => stopSaving?.());
+  }, [account, token]);
+
+  if (!restored) return null;
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queries}>{props.children}</QueryClientProvider>

@@ -1,7 +1,8 @@
 /** How screens show that a read or a write has not worked. */
 import { ApiError } from '@car-meet-map/contract/errors';
+import { SECOND } from '@car-meet-map/contract/time';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { AlertIcon, OfflineIcon } from '../ui/icons';
@@ -10,6 +11,8 @@ import { Loading, StateMessage } from '../ui/StateMessage';
 import { ErrorText } from '../ui/Text';
 import { useIsOnline, useSocketStatus } from './account';
 import { describeError, type Failure } from './writes';
+
+const OFFLINE_AFTER_MS = 5 * SECOND;
 
 export function WriteFailure({ failure }: { failure?: Failure }): ReactNode {
   if (!failure) return null;
@@ -51,7 +54,20 @@ export function Loaded<Data>({
 
 export function ConnectionBanner(): ReactNode {
   const [online, status] = [useIsOnline(), useSocketStatus()];
-  if (online && status !== 'reconnecting') return null;
-  const title = online ? 'Reconnecting' : 'Offline';
+  if (!online) return <OutOfDate title="Offline" />;
+  return status === 'reconnecting' ? <Reconnecting /> : null;
+}
+
+/** A phone may claim a network that carries nothing. */
+function Reconnecting(): ReactNode {
+  const [title, setTitle] = useState('Reconnecting');
+  useEffect(() => {
+    const timer = setTimeout(() => setTitle('Offline'), OFFLINE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <OutOfDate title={title} />;
+}
+
+function OutOfDate({ title }: { title: string }): ReactNode {
   return <Banner icon={OfflineIcon} title={title} body="What you see may be out of date." />;
 }

@@ -28,11 +28,19 @@ export function useRead<E extends Endpoint>(
   freshness?: Freshness,
 ): UseQueryResult<Output<E>> {
   const { api } = useAccount();
-  return useQuery({
+  return useQuery({ ...readQuery(api, endpoint, input), ...(freshness as object) });
+}
+
+/** What `useRead` asks the cache for, so that it can also be fetched ahead. */
+export function readQuery<E extends Endpoint>(
+  api: Api,
+  endpoint: E,
+  input?: Input<E>,
+): { queryKey: unknown[]; queryFn(context: { signal: AbortSignal }): Promise<Output<E>> } {
+  return {
     queryKey: input ? [...keyOf(endpoint), input] : keyOf(endpoint),
     queryFn: ({ signal }) => api.call(endpoint, ...([{ ...input, signal }] as InputArgs<E>)),
-    ...(freshness as object),
-  });
+  };
 }
 
 type ItemOf<E extends Endpoint> = Output<E> extends Page<infer Item> ? Item : never;
@@ -60,9 +68,14 @@ export function useReadPages<E extends Endpoint>(
   const { api } = useAccount();
   return useInfiniteQuery({
     queryKey: [...keyOf(endpoint), 'pages', query, params],
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      readPage(api, endpoint, { params, query: { ...query, cursor }, signal }),
+    // Null, because that is what it would be after a round trip to the disk.
+    initialPageParam: null as string | null,
+    queryFn: ({ pageParam, signal }) =>
+      readPage(api, endpoint, {
+        params,
+        query: { ...query, cursor: pageParam ?? undefined },
+        signal,
+      }),
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     ...(freshness as object),

@@ -1,12 +1,19 @@
 import { Image } from 'expo-image';
 import { create } from 'zustand';
+import { forgetMaps } from '../platform/map/saved-maps';
 import { readStored, store } from '../platform/storage';
+import { forgetSavedReads } from './saved-reads';
 
 const TOKEN = 'token';
 
 export const useToken = create<string | null>(() => readStored(TOKEN));
 
+/** Asks the store itself, because another browser tab may have signed out. */
+export const isKeptToken = (token: string): boolean => readStored(TOKEN) === token;
+
 export async function keepToken(token: string): Promise<void> {
+  // In case the app was killed halfway through the last sign-out.
+  if (!isKeptToken(token)) await forgetSavedReads();
   await store(TOKEN, token);
   useToken.setState(token, true);
 }
@@ -16,5 +23,12 @@ export async function forgetToken(token: string): Promise<void> {
   // A late refusal for the last account must not sign out the next one.
   if (useToken.getState() !== token) return;
   useToken.setState(null, true);
-  await Promise.all([store(TOKEN, null), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  // First, so that a reply that is still on its way is not saved.
+  await store(TOKEN, null);
+  await Promise.all([
+    forgetSavedReads(),
+    forgetMaps(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }

@@ -126,10 +126,19 @@ const useStyles = themedStyles((theme) => ({
   },
 }));
 
+const submitters = new WeakMap<object, () => void>();
+
+/** The form's submit action as of its last render, if it has one. */
+export function submitterOf({ control }: { control: object }): (() => void) | undefined {
+  return submitters.get(control);
+}
+
 /** For a button or the keyboard's return key: checks the form, and sends it if it is valid. */
 export function submitter<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   send: (valid: Output) => void,
 ): () => void {
-  return () => void form.handleSubmit(send)();
+  const submit = (): void => void form.handleSubmit(send)();
+  submitters.set(form.control, submit);
+  return submit;
 }

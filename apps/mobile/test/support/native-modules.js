@@ -8,6 +8,7 @@ Object.assign(ReactNative.NativeModules.RNMBXModule.EventTypes, {
   CameraChanged: 'camerachanged',
   MapIdle: 'mapidle',
 });
+ReactNative.NativeModules.RNMBXOfflineModuleLegacy.resetDatabase = async () => {};
 
 for (const [name, value] of Object.entries(global.nodeNetwork)) {
   Object.defineProperty(global, name, { value, configurable: true, writable: true });

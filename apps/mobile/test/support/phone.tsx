@@ -32,8 +32,10 @@ export async function launchApp({ token, permission = 'granted', url = '/' } = {
 
   if (token) await keepToken(token);
   else useToken.setState(null, true);
-  await renderRouter('./src/app', { initialUrl: url });
+  const rendering = renderRouter('./src/app', { initialUrl: url });
+  // At once: it turns fake timers on, and a timer that the app set meanwhile would never fire.
   jest.useRealTimers();
+  await rendering;
 
   return {
     receivers,

@@ -1,3 +1,4 @@
+import { notFound } from '@car-meet-map/contract/errors';
 import { DAY } from '@car-meet-map/contract/time';
 import type { Db } from '../db/schema.ts';
 import { lock, type Transact, type Tx } from '../db/transaction.ts';
@@ -12,6 +13,8 @@ export interface KeyedRequest {
   key: string;
   url: string;
   body: Uint8Array;
+  /** Only asks whether it has been sent. */
+  isProbe: boolean;
 }
 
 /** Runs `respond` unless this user has already sent this key with this path and body. */
@@ -52,5 +55,6 @@ export async function respondOnce(
   }
 
   const earlier = await findReply(db);
+  if (!earlier && request.isProbe) throw notFound('request');
   return earlier ? earlier.value : respond((work) => transact((tx) => workOnce(tx, work)));
 }

@@ -86,9 +86,10 @@ function answer(
   const respond = (write: Transact): unknown => handler.respond({ ...call, write } as never);
 
   const key = request.headers['idempotency-key'];
+  const isProbe = request.headers['idempotency-probe'] === 'true';
   const repeatable = endpoint.method === 'POST' && !endpoint.path.startsWith('/auth/');
   return repeatable && caller && typeof key === 'string' && key !== ''
-    ? respondOnce(context, { userId: caller.userId, key, url, body: bytes }, respond)
+    ? respondOnce(context, { userId: caller.userId, key, url, body: bytes, isProbe }, respond)
     : respond(context.transact);
 }
 

@@ -11,6 +11,9 @@ import { Onboarding } from './Onboarding';
 
 const RETRY_EVERY_MS = 4 * SECOND;
 
+/** How long to wait for the account as it is now, before starting with the device's copy of it. */
+const PATIENCE_MS = 2 * SECOND;
+
 /** Shows its children once the account has loaded and has been through onboarding. */
 export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const { queries } = useAccount();
@@ -18,13 +21,21 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const missing = needed.filter(({ data }) => !data);
   const failed = missing.some(({ errorUpdateCount }) => errorUpdateCount > 0);
 
+  const [waited, setWaited] = useState(false);
+  const settled = needed.every((read) => read.isFetchedAfterMount || read.failureCount > 0);
+  if (settled && !waited) setWaited(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   useEffect(() => {
     if (!failed) return undefined;
     const timer = setInterval(() => void queries.refetchQueries(), RETRY_EVERY_MS);
     return () => clearInterval(timer);
   }, [failed, queries]);
 
-  if (missing.length === 0) return <OnboardingGate>{children}</OnboardingGate>;
+  if (missing.length === 0 && waited) return <OnboardingGate>{children}</OnboardingGate>;
   if (!failed) return <Loading />;
   return (
     <StateMessage

@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 import { MapView } from '../../platform/map/MapView';
 import type { Camera, MapHandle, MapViewProps, Marker } from '../../platform/map/types';
-import { useAccount } from '../../session/account';
+import { useMapStyle } from '../../session/map-style';
 import { useServerConfig } from '../../session/queries';
 import { useIsKeyboardOpen } from '../../ui/keyboard';
-import { useTheme } from '../../ui/theme';
 import { useLiveMap } from './live-map-context';
 
 /** Enough for the buttons that float over it. */
@@ -29,12 +28,7 @@ interface Props extends Partial<Pick<MapViewProps, Passed>> {
 /** The map at the top of a screen that is about one meet or route. It shows no drivers. */
 export function InsetMap(props: Props): ReactNode {
   const { shareOfWindow, markers, start, bounds, fitKey, onViewportChange, ...rest } = props;
-  const [{ api }, { map }, theme, { choices }] = [
-    useAccount(),
-    useServerConfig(),
-    useTheme(),
-    useLiveMap(),
-  ];
+  const [mapStyle, { map }, { choices }] = [useMapStyle(), useServerConfig(), useLiveMap()];
   const ref = useRef<MapHandle>(null);
   const [store] = useState(() => createStore<Marker[]>(() => []));
   const [initial] = useState<Camera>(() => ({
@@ -60,7 +54,7 @@ export function InsetMap(props: Props): ReactNode {
       <View style={{ height }}>
         <MapView
           ref={ref}
-          styleUrl={api.url(map.styles[theme.name])}
+          styleUrl={mapStyle.url}
           initialCamera={initial}
           markers={store}
           insetBottom={4}

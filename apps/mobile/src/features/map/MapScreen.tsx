@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MapView } from '../../platform/map/MapView';
-import { useAccount } from '../../session/account';
+import { useMapStyle } from '../../session/map-style';
 import { useServerConfig } from '../../session/queries';
 import { IconButton } from '../../ui/Button';
 import { countOf } from '../../ui/format';
@@ -14,7 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { SearchField, useSearch } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide, useTheme } from '../../ui/theme';
+import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { LiveBar } from '../presence/LiveBar';
 import { usePresence } from '../presence/presence-context';
 import { ProfileButton } from '../profile/ProfileButton';
@@ -37,10 +37,10 @@ const CONTROLS_WIDTH = 460;
 const LIST_FROM_ZOOM = 16;
 
 export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode {
-  const [{ api }, { demo, map }] = [useAccount(), useServerConfig()];
+  const [mapStyle, { demo, map }] = [useMapStyle(), useServerConfig()];
   const [liveMap, presence] = [useLiveMap(), usePresence()];
   const { ref, initial, showMe, showPlace, zoomIn } = useMapCamera();
-  const [theme, styles, wide, insets] = [useTheme(), useStyles(), useIsWide(), useSafeAreaInsets()];
+  const [styles, wide, insets] = [useStyles(), useIsWide(), useSafeAreaInsets()];
   const selectedId = useMapChoice((choices) => choices.selectedId);
   const [list, setList] = useState<{ only?: string[] }>();
 
@@ -87,7 +87,7 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
     <View style={styles.screen}>
       <MapView
         ref={ref}
-        styleUrl={api.url(map.styles[theme.name])}
+        styleUrl={mapStyle.url}
         initialCamera={initial}
         markers={liveMap.markers}
         insetBottom={BAR_HEIGHT + GUTTER + 4}

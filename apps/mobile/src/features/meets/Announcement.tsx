@@ -95,7 +95,19 @@ export function AnnounceDialog({ meet, open, onClose }: DialogProps): ReactNode 
         busy={pinning.busy}
         onPress={submitter(form, send)}
       />
-      {meet.announcement && <Button label="Unpin it" onPress={() => send({ body: '' })} />}
+      {meet.announcement && <Unpin meetId={meet.id} onDone={onClose} />}
     </Dialog>
+  );
+}
+
+/** A write of its own, because Retry on the form's would send what is in the form. */
+function Unpin({ meetId, onDone }: { meetId: string; onDone(): void }): ReactNode {
+  const { send, busy, failure } = useWrite(announce, { refreshes: [getMeet], onDone });
+  const unpin = (): void => send({ params: { meetId }, body: { body: '' } });
+  return (
+    <>
+      <WriteFailure failure={failure} />
+      <Button label="Unpin it" busy={busy} onPress={unpin} />
+    </>
   );
 }

@@ -61,8 +61,7 @@ export function useVehicleForm(
     vehicle ? updating.send({ params: { vehicleId: vehicle.id }, body }) : adding.send({ body }),
   );
   const { busy, failure } = vehicle ? updating : adding;
-  // Retry sends what is in the form now, which may have been changed since.
-  return { form, submit, busy, failure: failure?.retry ? { ...failure, retry: submit } : failure };
+  return { form, submit, busy, failure };
 }
 
 export function VehicleFields({ form: { control } }: { form: Form }): ReactNode {

@@ -91,7 +91,7 @@ function Builder({ route }: { route?: Route }): ReactNode {
   const { busy, failure } = route ? updating : creating;
   const zoneWarning = useZoneWarning('route');
   const submit = submitter(form, (chosen) => {
-    if (!plannable) return;
+    if (!plannable) return setRefusedAt(stops.length);
     const body = { ...chosen, stops };
     zoneWarning.check(stops, () => {
       if (route) updating.send({ params: { routeId: route.id }, body });
@@ -132,7 +132,7 @@ function Builder({ route }: { route?: Route }): ReactNode {
       footer={
         <>
           {refusedAt === stops.length && <ErrorText>{STOP_COUNT_MESSAGE}</ErrorText>}
-          <WriteFailure failure={failure?.retry ? { ...failure, retry: save } : failure} />
+          <WriteFailure failure={failure} />
           <Button kind="primary" label="Save route" busy={busy} onPress={save} />
         </>
       }

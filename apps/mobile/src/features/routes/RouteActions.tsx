@@ -2,6 +2,7 @@ import { deleteRoute, exportGpx, listRoutes, type Route } from '@car-meet-map/co
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { saveFile } from '../../platform/files';
+import { removeMap } from '../../platform/map/saved-maps';
 import { shareLink } from '../../platform/share';
 import { WriteFailure } from '../../session/feedback';
 import { useServerConfig } from '../../session/queries';
@@ -31,7 +32,7 @@ export function RouteActions({ route, mine }: { route: Route; mine: boolean }): 
   });
   const deleting = useWrite(deleteRoute, {
     refreshes: [listRoutes],
-    onDone: () => (close(), goBack()),
+    onDone: () => (close(), goBack(), removeMap(route.id)),
   });
 
   function edit(): void {

@@ -9,7 +9,7 @@ import {
 } from '@car-meet-map/contract/routes';
 import { useState, type ReactNode } from 'react';
 import { openDirections } from '../../platform/directions';
-import { WriteFailure } from '../../session/feedback';
+import { ConnectionBanner, WriteFailure } from '../../session/feedback';
 import { useMe } from '../../session/queries';
 import { useUnits } from '../../session/units';
 import { useWrite } from '../../session/writes';
@@ -25,6 +25,7 @@ import { TOUCH, useTheme } from '../../ui/theme';
 import { Figure, PlanSummary, useChartPointer } from './PlanSummary';
 import { RouteActions } from './RouteActions';
 import { RouteMap } from './RouteMap';
+import { SaveMapButton } from './SaveMapButton';
 import { WithRoute } from './WithRoute';
 import { byline, formatRating } from './wording';
 
@@ -64,6 +65,7 @@ function RouteDetail({ route }: { route: Route }): ReactNode {
       ) : (
         <Unrouted route={route} mine={mine} />
       )}
+      <ConnectionBanner />
       {!mine && <MyRating route={route} />}
       <Column gap={8}>
         <Text variant="section">{countOf(stops.length, 'stop')}</Text>
@@ -71,6 +73,7 @@ function RouteDetail({ route }: { route: Route }): ReactNode {
           <Text key={index}>{`${index + 1}.  ${label || DROPPED_PIN}`}</Text>
         ))}
       </Column>
+      <SaveMapButton route={route} />
       {route.turns && <Turns turns={route.turns} />}
     </Screen>
   );

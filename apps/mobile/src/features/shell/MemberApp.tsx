@@ -10,10 +10,12 @@ import { MapScreen } from '../map/MapScreen';
 import { Alerts } from '../notices/Alerts';
 import { usePushes } from '../notices/push-registration';
 import { PresenceProvider } from '../presence/presence-context';
+import { useOfflineCopies } from './offline-copies';
 
 export function MemberApp(): ReactNode {
   const [styles, wide] = [useStyles(), useIsWide()];
   useOpenSocket();
+  useOfflineCopies();
   useFriendEvents();
   usePushes();
   useEffect(preloadScreens, []);

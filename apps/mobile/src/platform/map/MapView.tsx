@@ -4,24 +4,20 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { MapIcon } from '../../ui/icons';
 import { StateMessage } from '../../ui/StateMessage';
 import { MarkerImages, MarkerSource, PathSource } from './MapboxLayers';
+import { drawnStyle, MAPBOX_TOKEN } from './mapbox-setup';
 import { FLIGHT_MS, MAX_ZOOM } from './marker-layer';
 import { FIT_PADDING } from './path-layer';
 import type { MapViewProps, Viewport } from './types';
 
-/** Mapbox wants a token even to draw our own server's map. */
-const TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
-const USE_WORLD_MAP = process.env.EXPO_PUBLIC_MAPBOX_WORLD_MAP === 'true';
 const SETTLE_MS = 150;
-
-if (TOKEN) void Mapbox.setAccessToken(TOKEN);
 
 export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewProps): ReactNode {
   const camera = useRef<ComponentRef<typeof Mapbox.Camera>>(null);
-  const worldMap = useColorScheme() === 'light' ? Mapbox.StyleURL.Light : Mapbox.StyleURL.Dark;
+  const theme = useColorScheme() === 'light' ? 'light' : 'dark';
   const reported = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // Mapbox's telemetry reports the phone's position.
-  useEffect(() => void (TOKEN && Mapbox.setTelemetryEnabled(false)), []);
+  useEffect(() => void (MAPBOX_TOKEN && Mapbox.setTelemetryEnabled(false)), []);
 
   useImperativeHandle(ref, () => ({
     fit([west, south, east, north]) {
@@ -38,7 +34,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
     },
   }));
 
-  if (!TOKEN) {
+  if (!MAPBOX_TOKEN) {
     const body = 'Set EXPO_PUBLIC_MAPBOX_TOKEN and build the app again.';
     return <StateMessage icon={MapIcon} title="This build has no map" body={body} />;
   }
@@ -46,7 +42,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
     <Mapbox.MapView
       testID="map"
       style={StyleSheet.absoluteFill}
-      styleURL={USE_WORLD_MAP ? worldMap : props.styleUrl}
+      styleURL={drawnStyle({ url: props.styleUrl, theme })}
       projection="mercator"
       rotateEnabled={false}
       pitchEnabled={false}

@@ -54,3 +54,8 @@ export interface MapViewProps {
   onMarkerPress?(id: string): void;
   onMapPress?(place: LatLng): void;
 }
+
+export interface MapStyle {
+  url: string;
+  theme: 'dark' | 'light';
+}

@@ -1,0 +1,2 @@
+/** A phone already has the whole app. */
+export function keepAppOffline(): void {}
