@@ -1,6 +1,6 @@
 // Like everything in setup/, this is plain JavaScript: it runs on whichever Node the machine has.
 import { join } from 'node:path';
-import { handOver } from './setup/hand-over.js';
+import { runCommandLine } from './setup/hand-over.js';
 import { ensureNode } from './setup/node.js';
 import { ensurePackages, ensureWebApp } from './setup/project.js';
 import { ROOT } from './setup/run.js';
@@ -14,4 +14,4 @@ if (servesTheApp) ensureWebApp();
 
 // npm has moved to the project's root; relative paths mean the folder that the user is in.
 process.chdir(process.env.INIT_CWD ?? '.');
-handOver(node, [join(ROOT, 'apps/server/src/cli/main.ts'), ...args]);
+await runCommandLine(node, join(ROOT, 'apps/server/src/cli/main.ts'));

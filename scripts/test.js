@@ -6,6 +6,7 @@ import { startPostgres } from './setup/postgres.js';
 import { ensurePackages, ensureWebApp, EXPO_ENV } from './setup/project.js';
 import { announce, giveUp, run } from './setup/run.js';
 
+const MACHINE_PATH = process.env.PATH;
 const node = ensureNode();
 
 function nodeTests(...patterns) {
@@ -28,6 +29,8 @@ const SUITES = {
     ensureWebApp();
     return run('npx', ['playwright', 'test', '--config', 'e2e'], { CHROMIUM });
   },
+  install: () =>
+    run(node, ['--test', '--test-reporter=spec', 'scripts/test/install.test.js'], { MACHINE_PATH }),
   bundles: () =>
     inApp('expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/native'),
 };
