@@ -88,7 +88,7 @@ test('a viewer who is updated at any moments ends up with the present state', ()
       assert.deepEqual(pins, new Map(expected));
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  return fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
 test('a tick is one frame of a few bytes a move, and a quiet tick is none', () => {

@@ -208,5 +208,5 @@ test('gaps in the elevation are bridged, or there is no chart', () => {
       !chart || (chart.length === 100 && chart.every((metres) => metres >= 900 && metres <= 1000))
     );
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  return fc.assert(property, { seed: 1, numRuns: 500 });
 });

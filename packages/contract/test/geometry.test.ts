@@ -20,7 +20,7 @@ test('Gothenburg is 397 km from Stockholm', () => {
 });
 
 test('a destination lies at the distance and bearing that led to it', () => {
-  check(
+  return check(
     fc.property(place, between(0, 359), between(10, 100_000), (from, bearing, metres) => {
       const to = destination(from, bearing, metres);
       assert.ok(Math.abs(metresBetween(from, to) - metres) < 0.01);
@@ -30,7 +30,7 @@ test('a destination lies at the distance and bearing that led to it', () => {
 });
 
 test('the box around a place holds everything within reach, at poles and the antimeridian', () => {
-  check(
+  return check(
     fc.property(place, between(0, 360), between(10, 300_000), (centre, bearing, metres) =>
       boxContains(boxAround(centre, metres), destination(centre, bearing, metres * 0.999)),
     ),

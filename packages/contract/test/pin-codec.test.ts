@@ -45,7 +45,7 @@ test('every record decodes to what was encoded', () => {
       { event: 'DELETE', old: { user_id: 'id' } },
     ]);
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  return fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
 test('random bytes either decode or are refused as malformed', () => {
@@ -56,5 +56,25 @@ test('random bytes either decode or are refused as malformed', () => {
       return error instanceof MalformedFrameError;
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 3000 });
+  return fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+test('a real frame that is cut short or overwritten decodes or is refused as malformed', () => {
+  const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 4 });
+  const shown = { username: 'driver', photo_url: null, vehicle_type: 'JDM', simulated: false };
+  const property = fc.property(point, edits, fc.nat(200), (place, changes, length) => {
+    const encoder = new PinFrameEncoder();
+    encoder.begin(NOW);
+    encoder.show(1, ...place, 1500, encodeCard('id', shown));
+    encoder.move(1, 3, -4);
+    encoder.remove(1);
+    const frame = Uint8Array.from(encoder.finish());
+    for (const [at, byte] of changes) frame[at % frame.length] = byte;
+    try {
+      new PinFrameDecoder().decode(frame.subarray(0, length));
+    } catch (error) {
+      assert.ok(error instanceof MalformedFrameError, error);
+    }
+  });
+  return fc.assert(property, { seed: 1, numRuns: 5000 });
 });

@@ -22,5 +22,5 @@ test('cleaned text can be stored, and cleaning it again changes nothing', () => 
     const clean = cleanParagraphs(String.fromCharCode(...codes));
     return clean.isWellFormed() && !clean.includes('\0') && cleanParagraphs(clean) === clean;
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  return fc.assert(property, { seed: 1, numRuns: 1000 });
 });
