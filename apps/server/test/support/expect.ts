@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Asserts that a call is refused with this status, and returns the error. */
-export async function refused(call, status) {
+export async function refused(call: Promise<unknown>, status: number) {
   const error = await call.then(
     () => assert.fail(`Expected a ${status}, but the call succeeded.`),
     (thrown) => thrown,
@@ -12,7 +12,7 @@ export async function refused(call, status) {
 }
 
 /** Repeats an assertion until it holds. The wait only bounds a failure; it is not a measurement. */
-export async function eventually(assertion, patienceMs = 15_000) {
+export async function eventually<Result>(assertion: () => Result, patienceMs = 15_000) {
   const deadline = Date.now() + patienceMs;
   for (;;) {
     try {
