@@ -10,6 +10,11 @@ const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
 /** Starts an empty Postgres server on loopback that lasts until this process exits. */
 export async function startPostgres() {
+  return (await launchPostgres()).url;
+}
+
+/** The same, for those who also stop and start it. `immediate` stops it as a crash would. */
+export async function launchPostgres() {
   const programs = findPrograms();
   const folder = mkdtempSync(join(tmpdir(), 'car-meet-map-postgres-'));
   const data = join(folder, 'data');
@@ -22,13 +27,16 @@ export async function startPostgres() {
   const port = await freePort();
   const settings = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c max_connections=400`;
   call('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C.UTF-8');
-  call('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', settings);
+  const start = () =>
+    call('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', settings);
+  const stop = (mode) => call('pg_ctl', 'stop', '--mode', mode);
+  start();
   process.on('exit', () => {
-    call('pg_ctl', 'stop', '--mode', 'immediate');
+    if (existsSync(join(data, 'postmaster.pid'))) stop('immediate');
     rmSync(folder, { recursive: true });
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
-  return `postgres://postgres@127.0.0.1:${port}/postgres`;
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop };
 }
 
 function findPrograms() {
