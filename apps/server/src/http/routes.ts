@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { PATH_PARAM, type Endpoint } from '@car-meet-map/contract/endpoint';
 import { ApiError, notFound, notSignedIn, tooSoon } from '@car-meet-map/contract/errors';
 import { parseInput, parseJson } from '@car-meet-map/contract/parse';
@@ -10,6 +11,7 @@ import type { Context } from '../features/context.ts';
 import type { Caller, Download, EndpointHandler } from '../features/feature.ts';
 import { respondOnce } from './idempotency.ts';
 import { paramsSchema, routeSchema } from './openapi.ts';
+import { UploadQueue } from './upload-queue.ts';
 
 const MAX_JSON_BYTES = 64 * 1024;
 const WRITES_PER_USER_PER_MINUTE = 600;
@@ -17,11 +19,15 @@ const WRITES_PER_USER_PER_MINUTE = 600;
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
+    /** The handler's work, which goes on if its caller hangs up. */
+    answering: unknown;
   }
 }
 
 export function addRoutes(app: FastifyInstance, context: Context, all: EndpointHandler[]): void {
   app.decorateRequest('caller', null);
+  app.decorateRequest('answering', null);
+  const uploads = new UploadQueue();
   const countWrite = app.createRateLimit({
     max: WRITES_PER_USER_PER_MINUTE,
     timeWindow: MINUTE,
@@ -38,15 +44,17 @@ export function addRoutes(app: FastifyInstance, context: Context, all: EndpointH
       bodyLimit: endpoint.upload?.maxBytes ?? MAX_JSON_BYTES,
 
       // Before the body is read, so that a stranger cannot make us take an upload.
-      async onRequest(request) {
+      async onRequest(request, reply) {
         request.caller = await authenticate(context, endpoint, request);
         if (!request.caller || endpoint.method === 'GET') return;
         const use = await countWrite(request);
         if (!use.isAllowed && use.isExceeded) throw tooSoon('Too many changes at once.', use.ttl);
+        if (endpoint.upload) await waitForRoom(uploads, request, reply);
       },
 
       async handler(request, reply) {
-        return send(reply, endpoint, await answer(context, handler, params, request));
+        request.answering = answer(context, handler, params, request);
+        return send(reply, endpoint, await request.answering);
       },
     });
   }
@@ -64,6 +72,20 @@ async function authenticate(
     throw new ApiError(403, 'sign_up_incomplete', 'Choose a username first.');
   }
   return caller;
+}
+
+async function waitForRoom(
+  uploads: UploadQueue,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  const bytes = Math.min(
+    Number(request.headers['content-length'] ?? Infinity),
+    request.routeOptions.bodyLimit,
+  );
+  const giveBack = await uploads.admit(request.caller?.userId ?? request.ip, bytes);
+  // Also called for a connection that closed during the wait.
+  finished(reply.raw, () => void Promise.allSettled([request.answering]).then(giveBack));
 }
 
 function answer(

@@ -3,6 +3,7 @@ import { closeSync, openSync } from 'node:fs';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { unavailable } from '@car-meet-map/contract/errors';
 import { tryLock, waitForLock } from 'fs-native-extensions';
 
 const RECHECK_HOLD_MS = 500;
@@ -34,7 +35,7 @@ export function folderStore(root: string): FileStore {
     read: (key) =>
       readFile(join(root, key)).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ENOENT') return undefined;
-        throw error;
+        throw unavailable("The server couldn't read a photo. Try again shortly.", error);
       }),
     async remove(key) {
       const removeNow = (): Promise<void> => rm(join(root, key), { recursive: true, force: true });

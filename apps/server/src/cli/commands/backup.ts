@@ -4,6 +4,7 @@ import { createBackup } from '../../backup/create.ts';
 import type { Tally } from '../../backup/format.ts';
 import { restoreBackup } from '../../backup/restore.ts';
 import type { DatabaseLocation } from '../../db/database.ts';
+import { reasonOf } from '../../doctor/finding.ts';
 import { OperatorError } from '../../operator-error.ts';
 import { readSettings } from '../settings.ts';
 
@@ -28,7 +29,7 @@ export const backupCommand = new Command('backup')
     }
     const tally = await createBackup(location(), file).catch((cause: Error) => {
       if (cause instanceof OperatorError) throw cause;
-      throw new OperatorError(`Cannot back up to ${file}: ${cause.message}`, { cause });
+      throw new OperatorError(`Cannot back up to ${file}: ${reasonOf(cause)}`, { cause });
     });
     console.log(`Saved ${file} (${describe(tally)}).`);
   });
