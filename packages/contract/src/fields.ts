@@ -1,10 +1,10 @@
 import { number, string } from 'yup';
+import { typed } from './text.ts';
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-export const id = string()
+export const id = typed((text) => text.toLowerCase())
   .typeError('This must be an id.')
-  .lowercase()
   .matches(UUID, 'This must be an id.')
   .required('An id is required.');
 

@@ -1,12 +1,14 @@
 import { Semaphore } from 'async-mutex';
 
-const BYTES_AT_ONCE = 64 * 1024 * 1024;
+/** Room is counted coarsely, because a semaphore's every release walks its whole range. */
+const SLOT_BYTES = 256 * 1024;
+const SLOTS = (64 * 1024 * 1024) / SLOT_BYTES;
 /** So that one slow or hostile sender cannot take all of the room. */
 const AT_ONCE_PER_SENDER = 2;
 
 /** Bounds the memory that uploads take. One that has no room waits, unread, on its connection. */
 export class UploadQueue {
-  readonly #room = new Semaphore(BYTES_AT_ONCE);
+  readonly #room = new Semaphore(SLOTS);
   readonly #senders = new Map<string, { turns: Semaphore; uploads: number }>();
 
   /** Settles when the upload may be read, with the function that gives its room back. */
@@ -18,7 +20,9 @@ export class UploadQueue {
     this.#senders.set(senderId, sender);
     sender.uploads++;
     const [, endTurn] = await sender.turns.acquire();
-    const [, freeRoom] = await this.#room.acquire(Math.min(Math.max(1, bytes), BYTES_AT_ONCE));
+    const [, freeRoom] = await this.#room.acquire(
+      Math.min(Math.ceil(bytes / SLOT_BYTES) || 1, SLOTS),
+    );
     return () => {
       freeRoom();
       endTurn();
