@@ -6,7 +6,10 @@ import { ensurePackages, ensureWebApp } from './setup/project.js';
 import { ROOT } from './setup/run.js';
 
 const args = process.argv.slice(2);
-const servesTheApp = args.length === 0 || (args.length === 1 && args[0] === 'serve');
+const servesTheApp =
+  args.length === 0 ||
+  (args.some((arg) => ['serve', 'demo'].includes(arg)) &&
+    !args.some((arg) => ['help', '--help', '-h'].includes(arg)));
 
 const node = ensureNode();
 ensurePackages();

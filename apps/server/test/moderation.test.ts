@@ -11,7 +11,7 @@ import { sendReport } from '@car-meet-map/contract/reports';
 import { createRoute, getRoute } from '@car-meet-map/contract/routes';
 import { DAY } from '@car-meet-map/contract/time';
 import { getMe, getProfile } from '@car-meet-map/contract/users';
-import { sendOrder } from '../src/cli/control.ts';
+import { sendOrder } from '../src/services/control.ts';
 import { block } from './support/block.ts';
 import { runCommand } from './support/command.ts';
 import { eventually, refused } from './support/expect.ts';
@@ -23,7 +23,7 @@ import { connect } from './support/socket.ts';
 const server = await startTestServer();
 const { DATA_DIR, DATABASE_URL } = server.settings;
 
-const order = (name, typed = '') => sendOrder(DATA_DIR, name, typed);
+const order = async (name, typed) => (await sendOrder(DATA_DIR, name, typed)).text();
 const report = (user, kind, { id }, more) =>
   user.call(sendReport, { body: { kind, target_id: id, reason: 'spam', ...more } });
 

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { HOUR } from '@car-meet-map/contract/time';
 import { getProfile } from '@car-meet-map/contract/users';
 import { eventually } from './support/expect.ts';
 import { freePort } from './support/free-port.ts';
@@ -60,4 +63,13 @@ test('X-Forwarded-For separates limits only when it comes from a trusted proxy',
     return (await counters()).length - before.length;
   }
   assert.deepEqual([await countersAdded(plain), await countersAdded(deployed)], [0, 1]);
+});
+
+test('the local inbox keeps mail for an hour', async () => {
+  const inbox = join(plain.settings.DATA_DIR, 'inbox');
+  const [old, recent] = [2 * HOUR, HOUR / 2].map((age) => `${Date.now() - age}-mail.eml`);
+  await mkdir(inbox);
+  for (const name of [old, recent]) await writeFile(join(inbox, name), '');
+  await plain.sweep();
+  assert.deepEqual(await readdir(inbox), [recent]);
 });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { Api } from '@car-meet-map/client/api';
 import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
 import { getMe } from '@car-meet-map/contract/users';
+import { isOpenToOthers, readSettings } from '../src/cli/settings.ts';
 import { runCommand } from './support/command.ts';
 import { freshStorage } from './support/database.ts';
 
@@ -28,14 +29,51 @@ test('signs in through the local inbox, and keeps the account after being killed
   assert.ok((await readFile(join(env.DATA_DIR, 'inbox', saved), 'utf8')).includes(code));
   const { token } = await api.call(verifyCode, { body: { email, code } });
 
-  if (!env.DATABASE_URL) {
-    const rival = runCommand(['serve'], env);
-    assert.equal(await rival.exited, 1);
-    assert.match(rival.output(), /Another Car Meet Map process is using/);
-  }
+  const rival = runCommand(['serve'], env);
+  assert.equal(await rival.exited, 1);
+  assert.match(rival.output(), /Another Car Meet Map process is using/);
 
   await first.stop('SIGKILL');
   const second = runCommand(['serve'], env);
   assert.equal((await new Api({ baseUrl: await second.ready(), token }).call(getMe)).email, email);
   assert.equal(await second.stop(), 0);
+  assert.doesNotMatch(second.output(), /Warning/);
+});
+
+test('a range of proxies that no network has is refused', () => {
+  for (const TRUSTED_PROXIES of ['10.0.0.0/33', '0.0.0.0/0', '::/129', 'proxy', '10.0.0.1,']) {
+    assert.throws(() => readSettings({ TRUSTED_PROXIES }), /TRUSTED_PROXIES must be/);
+  }
+  assert.ok(readSettings({ TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8,fd00::/64' }));
+});
+
+test('a server is open to others unless both its host and its address are loopback', () => {
+  const isOpen = ([HOST, PUBLIC_URL]) => isOpenToOthers(readSettings({ HOST, PUBLIC_URL }));
+  const closed = [[], ['::1', 'http://[::1]:8080'], ['localhost', 'http://127.0.0.2']];
+  const open = [['0.0.0.0'], ['::'], ['192.0.2.1'], ['127.0.0.1', 'https://127.0.0.1.invalid']];
+  assert.deepEqual([closed.filter(isOpen), open.filter(isOpen)], [[], open]);
+});
+
+test('open to others without a mail server, it warns, and doctor fails', async () => {
+  const file = join(env.DATA_DIR, 'club.env');
+  await writeFile(file, '# The club\nPUBLIC_URL=https://club.invalid\n');
+  const server = runCommand(['serve', '--settings', file], env);
+  assert.equal(await server.ready(), 'https://club.invalid');
+  await server.printed(/Warning: .* sends no mail.*\n(Set SMTP_URL)/);
+  assert.equal(await server.stop(), 0);
+
+  const doctor = runCommand(['doctor'], { ...env, HOST: '0.0.0.0' });
+  assert.equal(await doctor.exited, 1);
+  assert.match(doctor.output(), /^failed Mail: .* sends no mail/m);
+});
+
+test('a mistyped command or a missing file is named, and nothing starts', async () => {
+  for (const [args, cause] of [
+    [['serv'], /unknown command 'serv'\n\(Did you mean serve\?\)/],
+    [['serve', '--settings', 'nowhere.env'], /^Cannot use nowhere.env: ENOENT[^\n]*\n$/],
+  ]) {
+    const command = runCommand(args, env);
+    assert.equal(await command.exited, 1);
+    assert.match(command.output(), cause);
+  }
 });

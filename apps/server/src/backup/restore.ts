@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { markFolder, openUnmigrated, type DatabaseLocation } from '../db/database.ts';
 import type { Db } from '../db/schema.ts';
+import { isUsedByServer } from '../db/servers.ts';
 import { OperatorError } from '../operator-error.ts';
 import { filesFolder, folderStore } from '../services/files.ts';
 import { listTables } from './catalog.ts';
@@ -21,7 +22,9 @@ export async function restoreBackup(
   const { manifest, tally } = await verifyBackup(file);
   await using closing = new AsyncDisposableStack();
   const { db } = closing.adopt(await openUnmigrated(location), (database) => database.close());
-  if (location.databaseUrl) await refuseRunningServers(db);
+  if (location.databaseUrl && (await isUsedByServer(db))) {
+    throw new OperatorError('A Car Meet Map server is using this database. Stop it first.');
+  }
   if (!overwrite) await refuseOverwriting(db);
 
   const root = filesFolder(location.dataDir);
@@ -55,17 +58,6 @@ export async function restoreBackup(
   }
   for (const key of before.difference(restored)) await files.remove(key);
   return tally;
-}
-
-/** Every server keeps a connection for its job queue, wherever it runs. */
-async function refuseRunningServers(db: Db): Promise<void> {
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and application_name like 'pgboss%'
-  `.execute(db);
-  if (rows.length > 0) {
-    throw new OperatorError('A Car Meet Map server is using this database. Stop it first.');
-  }
 }
 
 async function refuseOverwriting(db: Db): Promise<void> {

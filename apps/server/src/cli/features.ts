@@ -25,6 +25,8 @@ import { bundledRegion } from '../geo/bundled.ts';
 import { regionsFolder } from '../geo/install.ts';
 import { Regions } from '../geo/regions.ts';
 import { topic } from '../services/bus.ts';
+import type { Job } from '../services/jobs.ts';
+import { deleteOldMail, inboxFolder } from '../services/mail.ts';
 import type { Settings } from './settings.ts';
 
 /** One process runs the sweep, and all must look for new regions. */
@@ -42,6 +44,7 @@ export async function createFeatures(
   const places = new Places(context, regions);
   return [
     { sweep: () => context.bus.publish(regionsDue, {}), stop: () => regions.close() },
+    { sweep: () => deleteOldMail(inboxFolder(settings.DATA_DIR)) },
     systemFeature(context, () => ({
       public_url: context.publicUrl,
       demo,
@@ -74,4 +77,16 @@ export async function createFeatures(
     feedFeature(context),
     searchFeature(context, places),
   ];
+}
+
+export function sweepJob(features: Feature[]): Job<object> {
+  return {
+    name: 'sweep',
+    schedule: '* * * * *',
+    retries: 0,
+    async run() {
+      const results = await Promise.allSettled(features.map(async (each) => each.sweep?.()));
+      for (const result of results) if (result.status === 'rejected') throw result.reason;
+    },
+  };
 }

@@ -1,5 +1,6 @@
+import { NO_MAIL_FOR_OTHERS } from '../doctor/mail.ts';
 import type { RunningServer } from './server.ts';
-import type { Settings } from './settings.ts';
+import { isOpenToOthers, type Settings } from './settings.ts';
 
 /** Settles at the first SIGINT or SIGTERM. Later ones are ignored: npm relays Ctrl-C twice more. */
 export function stopRequested(): Promise<void> {
@@ -12,5 +13,9 @@ export function stopRequested(): Promise<void> {
 
 export function announceReady(what: string, server: RunningServer, settings: Settings): void {
   console.log(`\n${what} is ready at ${server.context.publicUrl}`);
-  if (!settings.SMTP_URL) console.log('Sign in with any email address: its code is printed here.');
+  if (settings.SMTP_URL) return;
+  if (!isOpenToOthers(settings)) {
+    return console.log('Sign in with any email address: its code is printed here.');
+  }
+  console.warn(`\nWarning: ${NO_MAIL_FOR_OTHERS.says}\n${NO_MAIL_FOR_OTHERS.mend}`);
 }

@@ -1,43 +1,28 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-import { MINUTE, SECOND } from '@car-meet-map/contract/time';
-import { offerSnapshots } from '../backup/running-server.ts';
-import { openDatabase, type Database } from '../db/database.ts';
+import { packSnapshot, SNAPSHOT_ORDER } from '../backup/hand-over.ts';
+import { openDatabase } from '../db/database.ts';
 import { refuseMixingDemoData } from '../db/purpose.ts';
-import { transactOn } from '../db/transaction.ts';
+import { isUsedByServer } from '../db/servers.ts';
 import type { Context } from '../features/context.ts';
-import type { Feature } from '../features/feature.ts';
+import { ORDERS, type OrderName } from '../features/moderation/orders.ts';
+import { closeServer, listen } from '../http/listener.ts';
 import { serveMetrics } from '../http/metrics.ts';
 import { createHttpApp } from '../http/server.ts';
-import { OperatorError } from '../operator-error.ts';
-import { localBus } from '../services/bus.ts';
-import { systemClock, type Clock } from '../services/clock.ts';
 import { openCluster } from '../services/cluster/cluster.ts';
+import { acceptOrders, type CarryOut } from '../services/control.ts';
 import { startErrorReports } from '../services/error-reports.ts';
-import { expoPushSender } from '../services/expo-push.ts';
-import { filesFolder, folderStore } from '../services/files.ts';
-import { JobQueue, type Job } from '../services/jobs.ts';
-import { Limits } from '../services/limits.ts';
-import { createLog, type Log } from '../services/log.ts';
-import { localInbox, smtpMailer, type Mailer } from '../services/mail.ts';
-import { logPushSender, type PushSender } from '../services/push.ts';
+import { lockFolder } from '../services/folder-lock.ts';
+import { createLog } from '../services/log.ts';
 import { shipped } from '../shipped.ts';
 import { SocketGateway } from '../socket/gateway.ts';
-import { acceptOrders } from './control.ts';
-import { createFeatures } from './features.ts';
-import { publicUrlOf, type Settings } from './settings.ts';
+import { createContext, type Services } from './context.ts';
+import { createFeatures, sweepJob } from './features.ts';
+import { locationOf, publicUrlOf, type Settings } from './settings.ts';
 
 const WEB_ROOT = shipped('apps/mobile/dist/web');
-const FINISH_REQUESTS_WITHIN_MS = 5 * SECOND;
 
-export interface ServerOptions {
+export interface ServerOptions extends Services {
   demo?: boolean;
-  clock?: Clock;
-  log?: Log;
-  mailer?: Mailer;
-  push?: PushSender;
 }
 
 export interface RunningServer {
@@ -63,17 +48,21 @@ export async function startServer(
     log = reports.log;
   }
 
-  const server = await listen(settings);
+  const server = await listen(settings.HOST, settings.PORT);
   started.defer(() => closeServer(server));
   const { port } = server.address() as AddressInfo;
 
-  const database = await openDatabase({
-    dataDir: settings.DATA_DIR,
-    databaseUrl: settings.DATABASE_URL,
-  });
+  // Without NATS, one process would go on showing a pin that its driver had hidden on another.
+  const { DATA_DIR, DATABASE_URL, NATS_URL } = settings;
+  if (DATABASE_URL) started.use(lockFolder(DATA_DIR, 'server', { shared: Boolean(NATS_URL) }));
+
+  const database = await openDatabase(locationOf(settings));
   started.defer(() => database.close());
   await refuseMixingDemoData(database.db, options.demo ?? false);
-  if (!settings.DATABASE_URL) started.use(await offerSnapshots(database.db, settings.DATA_DIR));
+  // Not refused, because a dead machine's connections can linger for minutes.
+  if (DATABASE_URL && !NATS_URL && (await isUsedByServer(database.db))) {
+    log.warn('another server seems to use this database: stop it, or give both a NATS_URL');
+  }
 
   const context = createContext(
     settings,
@@ -119,7 +108,7 @@ export async function startServer(
     return closeServer(server);
   });
 
-  started.use(await acceptOrders(context, settings.DATA_DIR));
+  started.use(await acceptOrders(DATA_DIR, log, ordersOf(context)));
 
   const running = started.move();
   return {
@@ -130,66 +119,9 @@ export async function startServer(
   };
 }
 
-export function createMailer(settings: Settings): Mailer {
-  const host = new URL(publicUrlOf(settings, settings.PORT)).hostname;
-  const from = settings.MAIL_FROM ?? `Car Meet Map <no-reply@${host}>`;
-  return settings.SMTP_URL
-    ? smtpMailer(settings.SMTP_URL, from)
-    : localInbox(join(settings.DATA_DIR, 'inbox'), from, console.log);
-}
-
-function createContext(
-  settings: Settings,
-  options: ServerOptions & { log: Log },
-  { db, queueConnection }: Database,
-  publicUrl: string,
-): Context {
-  const { clock = systemClock, log } = options;
-  return {
-    db,
-    clock,
-    log,
-    publicUrl,
-    transact: transactOn(db, (err) => log.error({ err }, 'a step after a commit failed')),
-    bus: localBus(),
-    jobs: new JobQueue(queueConnection, log),
-    limits: new Limits(clock),
-    mailer: options.mailer ?? createMailer(settings),
-    push:
-      options.push ??
-      (settings.PUSH === 'expo' ? expoPushSender(settings.EXPO_ACCESS_TOKEN) : logPushSender(log)),
-    files: folderStore(filesFolder(settings.DATA_DIR)),
+function ordersOf(context: Context): CarryOut {
+  return (name, typed) => {
+    if (name === SNAPSHOT_ORDER) return packSnapshot(context.db);
+    return Object.hasOwn(ORDERS, name) ? ORDERS[name as OrderName](context, typed) : undefined;
   };
-}
-
-function sweepJob(features: Feature[]): Job<object> {
-  return {
-    name: 'sweep',
-    schedule: '* * * * *',
-    retries: 0,
-    async run() {
-      const results = await Promise.allSettled(features.map(async (each) => each.sweep?.()));
-      for (const result of results) if (result.status === 'rejected') throw result.reason;
-    },
-  };
-}
-
-/** The port is claimed first, so that a clash is reported at once. Until ready it answers 503. */
-async function listen({ HOST, PORT }: Settings): Promise<Server> {
-  const server = createServer({ keepAliveTimeout: 72 * SECOND, requestTimeout: 2 * MINUTE });
-  server.on('request', (_, response) => response.writeHead(503, { 'retry-after': '1' }).end());
-  try {
-    await once(server.listen({ host: HOST, port: PORT, backlog: 4096 }), 'listening');
-  } catch (cause) {
-    const reason = (cause as Error).message;
-    throw new OperatorError(`Cannot listen (${reason}). Choose another HOST or PORT.`, { cause });
-  }
-  return server;
-}
-
-async function closeServer(server: Server): Promise<void> {
-  if (!server.listening) return;
-  const impatience = setTimeout(() => server.closeAllConnections(), FINISH_REQUESTS_WITHIN_MS);
-  await once(server.close(), 'close');
-  clearTimeout(impatience);
 }

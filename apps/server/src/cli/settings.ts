@@ -10,6 +10,7 @@ import {
   type NumberSchema,
   type StringSchema,
 } from 'yup';
+import type { DatabaseLocation } from '../db/database.ts';
 import { OperatorError } from '../operator-error.ts';
 
 function url(...schemes: string[]): StringSchema {
@@ -25,6 +26,11 @@ function port(lowest: number): NumberSchema {
   const rule = ({ path }: { path: string }): string =>
     `${path} must be a whole number from ${lowest} to 65535`;
   return number().typeError(rule).integer(rule).min(lowest, rule).max(65_535, rule);
+}
+
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text.trim()) ?? [];
+  return isIP(address) !== 0 && Number(bits) >= 1 && Number(bits) <= (isIPv6(address) ? 128 : 32);
 }
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
@@ -76,7 +82,7 @@ const schema = object({
   TRUSTED_PROXIES: string().test(
     'addresses',
     'TRUSTED_PROXIES must be addresses or ranges, like 127.0.0.1,10.0.0.0/8',
-    (value) => !value || value.split(',').every((each) => isIP(each.trim().replace(/\/\d+$/, ''))),
+    (value) => !value || value.split(',').every(isAddressOrRange),
   ),
   LOG_LEVEL: string()
     .lowercase()
@@ -101,4 +107,14 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
 export function publicUrlOf({ PUBLIC_URL, HOST }: Settings, port: number): string {
   const host = ['0.0.0.0', '::'].includes(HOST) ? '127.0.0.1' : HOST;
   return new URL(PUBLIC_URL ?? `http://${isIPv6(host) ? `[${host}]` : host}:${port}`).origin;
+}
+
+export function locationOf({ DATA_DIR, DATABASE_URL }: Settings): DatabaseLocation {
+  return { dataDir: DATA_DIR, databaseUrl: DATABASE_URL };
+}
+
+/** Whether the settings invite visitors from other machines. */
+export function isOpenToOthers({ HOST, PUBLIC_URL }: Settings): boolean {
+  const hosts = PUBLIC_URL ? [HOST, new URL(PUBLIC_URL).hostname] : [HOST];
+  return !hosts.every((host) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host));
 }

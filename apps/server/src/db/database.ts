@@ -2,7 +2,7 @@ import { SECOND } from '@car-meet-map/contract/time';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { ConstructorOptions } from 'pg-boss';
-import { OperatorError } from '../operator-error.ts';
+import { OperatorError, reasonOf } from '../operator-error.ts';
 import { EmbeddedPool } from './embedded/pool.ts';
 import { refuseNewerFolder, writeReleaseMark } from './embedded/release-mark.ts';
 import { migrate, schemaVersion } from './migrate.ts';
@@ -52,7 +52,7 @@ async function connect(
   } catch (cause) {
     await close().catch(() => {});
     const where = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
-    throw new OperatorError(`Cannot open the database ${where}: ${describe(cause)}`, { cause });
+    throw new OperatorError(`Cannot open the database ${where}: ${reasonOf(cause)}.`, { cause });
   }
   const queueConnection: ConstructorOptions =
     pool instanceof EmbeddedPool
@@ -70,9 +70,4 @@ function serverPool(connectionString: string): pg.Pool {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
-}
-
-function describe(error: unknown): string {
-  const { message, code } = error as NodeJS.ErrnoException;
-  return message || String(code);
 }

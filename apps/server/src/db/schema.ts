@@ -18,8 +18,6 @@ export interface Schema
     ReportTables,
     FeedTables,
     MeetTables,
-    PresenceTables,
-    RelationshipTables,
     RequestTables,
     RouteTables {}
 

@@ -8,9 +8,3 @@ export interface Finding {
 export const ok = (says: string): Finding => ({ state: 'ok', says });
 export const note = (says: string, mend: string): Finding => ({ state: 'note', says, mend });
 export const failed = (says: string, mend: string): Finding => ({ state: 'failed', says, mend });
-
-/** Network errors often keep their reason in a cause, or only in a code. */
-export function reasonOf(error: unknown): string {
-  const { cause, message, code } = error as NodeJS.ErrnoException;
-  return cause instanceof Error ? reasonOf(cause) : (message || String(code)).replace(/\.$/, '');
-}

@@ -4,7 +4,8 @@ import { getConfig } from '@car-meet-map/contract/config';
 import { SOCKET_PATH } from '@car-meet-map/contract/socket';
 import { SECOND } from '@car-meet-map/contract/time';
 import { WebSocket } from 'ws';
-import { failed, note, ok, reasonOf, type Finding } from './finding.ts';
+import { reasonOf } from '../operator-error.ts';
+import { failed, note, ok, type Finding } from './finding.ts';
 
 const PATIENCE_MS = 8 * SECOND;
 

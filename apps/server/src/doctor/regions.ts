@@ -3,7 +3,8 @@ import { DatabaseSync } from 'node:sqlite';
 import { BUNDLED } from '../geo/bundled.ts';
 import { installedRegions, regionsFolder } from '../geo/install.ts';
 import { atlasFile, routingFolder, type Region } from '../geo/region.ts';
-import { failed, note, ok, reasonOf, type Finding } from './finding.ts';
+import { reasonOf } from '../operator-error.ts';
+import { failed, note, ok, type Finding } from './finding.ts';
 
 const ADD = 'car-meet-map region add NAME --osm FILE_OR_URL --download-elevation';
 

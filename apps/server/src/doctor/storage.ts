@@ -3,11 +3,13 @@ import { mkdtemp, rmdir, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { openUnmigrated, type DatabaseLocation } from '../db/database.ts';
-import { databaseFolder, FolderInUseError } from '../db/embedded/pool.ts';
+import { databaseFolder } from '../db/embedded/pool.ts';
 import { LATEST_MIGRATION, schemaVersion } from '../db/migrate.ts';
 import type { Db } from '../db/schema.ts';
 import { filesFolder } from '../services/files.ts';
-import { failed, note, ok, reasonOf, type Finding } from './finding.ts';
+import { FolderInUseError } from '../services/folder-lock.ts';
+import { reasonOf } from '../operator-error.ts';
+import { failed, note, ok, type Finding } from './finding.ts';
 
 const OLDEST_POSTGRES = 15;
 const LOW_DISK_GB = 1;

@@ -19,19 +19,21 @@ export interface FileStore {
 
 export const filesFolder = (dataDir: string): string => join(dataDir, 'files');
 
+/** The file is either whole and on disk, or as it was. Its draft's name ends in `.part`. */
+export async function writeWhole(path: string, content: Uint8Array | string): Promise<void> {
+  const draft = `${path}.${randomUUID()}.part`;
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    await writeFile(draft, content, { flush: true });
+    await rename(draft, path);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
 export function folderStore(root: string): FileStore {
   return {
-    async put(key, bytes) {
-      const path = join(root, key);
-      const draft = `${path}.${randomUUID()}.part`;
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      try {
-        await writeFile(draft, bytes, { flush: true });
-        await rename(draft, path);
-      } finally {
-        await rm(draft, { force: true });
-      }
-    },
+    put: (key, bytes) => writeWhole(join(root, key), bytes),
     read: (key) =>
       readFile(join(root, key)).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ENOENT') return undefined;

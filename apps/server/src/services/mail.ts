@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SECOND } from '@car-meet-map/contract/time';
+import { HOUR, SECOND } from '@car-meet-map/contract/time';
 import nodemailer, { type Transporter } from 'nodemailer';
 import pTimeout from 'p-timeout';
+import { writeWhole } from './files.ts';
 
 export interface Mail {
   to: string;
@@ -20,6 +21,8 @@ const SMTP_TIMEOUT_MS = 8 * SECOND;
 
 /** The timeouts above are per step, and a slow server can use up each of them. */
 const WHOLE_MAIL_TIMEOUT_MS = 15 * SECOND;
+
+const KEEP_MAIL_MS = HOUR;
 
 export function smtpTransport(url: string): Transporter {
   return nodemailer.createTransport({
@@ -40,19 +43,26 @@ export function smtpMailer(url: string, from: string): Mailer {
   };
 }
 
+export const inboxFolder = (dataDir: string): string => join(dataDir, 'inbox');
+
 /** Saves each mail as an .eml file and prints its subject. */
 export function localInbox(folder: string, from: string, print: (line: string) => void): Mailer {
   const composer = nodemailer.createTransport({ streamTransport: true, buffer: true });
   return {
     async send(mail) {
       const { message } = await composer.sendMail(envelope(mail, from));
-      const path = join(folder, `${Date.now()}-${randomUUID()}`);
-      await mkdir(folder, { recursive: true, mode: 0o700 });
-      await writeFile(path, message);
-      await rename(path, `${path}.eml`);
+      await writeWhole(join(folder, `${Date.now()}-${randomUUID()}.eml`), message as Buffer);
       print(`Mail for ${mail.to}: ${mail.subject}`);
     },
   };
+}
+
+/** Whoever reaches the server can add to the inbox, and each mail names an address. */
+export async function deleteOldMail(folder: string): Promise<void> {
+  for (const name of await readdir(folder).catch(() => [])) {
+    const savedAt = parseInt(name);
+    if (savedAt < Date.now() - KEEP_MAIL_MS) await rm(join(folder, name), { force: true });
+  }
 }
 
 interface Envelope extends Omit<Mail, 'to'> {

@@ -3,15 +3,8 @@ import { Command } from 'commander';
 import { createBackup } from '../../backup/create.ts';
 import type { Tally } from '../../backup/format.ts';
 import { restoreBackup } from '../../backup/restore.ts';
-import type { DatabaseLocation } from '../../db/database.ts';
-import { reasonOf } from '../../doctor/finding.ts';
-import { OperatorError } from '../../operator-error.ts';
-import { readSettings } from '../settings.ts';
-
-function location(): DatabaseLocation {
-  const { DATA_DIR, DATABASE_URL } = readSettings(process.env);
-  return { dataDir: DATA_DIR, databaseUrl: DATABASE_URL };
-}
+import { OperatorError, reasonOf } from '../../operator-error.ts';
+import { locationOf, readSettings } from '../settings.ts';
 
 function describe({ accounts, rows, files }: Tally): string {
   return `accounts: ${accounts}, rows: ${rows}, photos: ${files}`;
@@ -27,10 +20,12 @@ export const backupCommand = new Command('backup')
     if (existing?.size && !force) {
       throw new OperatorError(`${file} exists. Choose another name, or add --force to replace it.`);
     }
-    const tally = await createBackup(location(), file).catch((cause: Error) => {
-      if (cause instanceof OperatorError) throw cause;
-      throw new OperatorError(`Cannot back up to ${file}: ${reasonOf(cause)}`, { cause });
-    });
+    const tally = await createBackup(locationOf(readSettings(process.env)), file).catch(
+      (cause: Error) => {
+        if (cause instanceof OperatorError) throw cause;
+        throw new OperatorError(`Cannot back up to ${file}: ${reasonOf(cause)}`, { cause });
+      },
+    );
     console.log(`Saved ${file} (${describe(tally)}).`);
   });
 
@@ -39,6 +34,7 @@ export const restoreCommand = new Command('restore')
   .argument('<file>', 'a file made by "backup", with this release or an earlier one')
   .option('--force', 'replace the data that is there')
   .action(async (file: string, { force }: { force?: boolean }) => {
-    const tally = await restoreBackup(location(), file, { overwrite: force ?? false });
+    const location = locationOf(readSettings(process.env));
+    const tally = await restoreBackup(location, file, { overwrite: force ?? false });
     console.log(`Restored ${file} (${describe(tally)}).`);
   });

@@ -1,16 +1,16 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { Command } from 'commander';
+import { databaseFolder } from '../../db/embedded/pool.ts';
 import { ORDERS, type OrderName } from '../../features/moderation/orders.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { sendOrder } from '../control.ts';
+import { sendOrder } from '../../services/control.ts';
 import { startServer } from '../server.ts';
 import { readSettings, type Settings } from '../settings.ts';
 
 async function run(name: OrderName, typed = ''): Promise<void> {
   const settings = readSettings(process.env);
   const answer = await sendOrder(settings.DATA_DIR, name, typed);
-  console.log(answer ?? (await runAlone(settings, name, typed)));
+  console.log(await (answer?.text() ?? runAlone(settings, name, typed)));
 }
 
 /** With no server to ask, one runs for the length of the command, where nobody will find it. */
@@ -18,7 +18,7 @@ async function runAlone(settings: Settings, name: OrderName, typed: string): Pro
   const { DATA_DIR, DATABASE_URL, NATS_URL } = settings;
   if (DATABASE_URL && !NATS_URL) {
     console.error(`No server runs from ${DATA_DIR}. One elsewhere may keep its sockets open.`);
-  } else if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'database'))) {
+  } else if (!DATABASE_URL && !existsSync(databaseFolder(DATA_DIR))) {
     throw new OperatorError(`There is no database in ${DATA_DIR}. Set DATA_DIR to the server's.`);
   }
   const unlisted = { HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined, LOG_LEVEL: 'error' };
@@ -40,7 +40,7 @@ reports
 reports
   .command('close')
   .description('close a report that needs nothing more')
-  .argument('<id>')
+  .argument('<id>', 'the report\'s id, as "reports list" shows it')
   .action((id: string) => run('reports close', id));
 
 const remove = new Command('remove').description('delete something that a driver has published');
@@ -48,7 +48,7 @@ for (const kind of ['meet', 'comment', 'route'] as const) {
   remove
     .command(kind)
     .description(`delete a ${kind}, and close its reports`)
-    .argument('<id>')
+    .argument('<id>', `the ${kind}'s id, as "reports list" shows it`)
     .action((id: string) => run(`remove ${kind}`, id));
 }
 remove

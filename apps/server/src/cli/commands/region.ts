@@ -1,18 +1,12 @@
-import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { cleanLine } from '@car-meet-map/contract/text';
 import { Presets, SingleBar } from 'cli-progress';
 import { Command, Option } from 'commander';
 import { BUNDLED } from '../../geo/bundled.ts';
+import { downloadExtract } from '../../geo/import/download.ts';
 import { elevationFromFiles, elevationFromServer } from '../../geo/import/elevation.ts';
-import {
-  importRegion,
-  refuseOversizedExtract,
-  type ImportReport,
-  type Progress,
-} from '../../geo/import/import-region.ts';
+import { importRegion, type ImportReport, type Progress } from '../../geo/import/import-region.ts';
 import {
   changeRegions,
   installedRegions,
@@ -50,7 +44,7 @@ async function add(typedName: string, options: AddOptions): Promise<void> {
   const report = await changeRegions(root(), async (draft) => {
     const copy = join(draft, 'download.osm.pbf');
     const osmFile = /^https?:\/\//i.test(options.osm)
-      ? await download(options.osm, copy, progress)
+      ? await downloadExtract(options.osm, copy, progress)
       : options.osm;
     const imported = await importRegion({ name, osmFile, elevation }, draft, progress);
     await rm(copy, { force: true });
@@ -64,29 +58,6 @@ function elevationNote({ facts, missingElevation }: ImportReport): string {
   if (missingElevation.length === 0) return '';
   const effect = facts.hasElevation ? 'routes there' : 'its routes';
   return `\nThere is no elevation for ${missingElevation.join(', ')}, so ${effect} have no charts. Add it again with --elevation or --download-elevation to get them.`;
-}
-
-async function download(url: string, file: string, progress: Progress): Promise<string> {
-  const request = new AbortController();
-  try {
-    const { ok, status, headers, body } = await fetch(url, { signal: request.signal });
-    if (!ok || !body) throw new Error(`the server answered ${status}`);
-    const size = Number(headers.get('content-length'));
-    refuseOversizedExtract(size);
-    let received = 0;
-    await pipeline(async function* () {
-      for await (const chunk of body) {
-        refuseOversizedExtract((received += chunk.length));
-        progress('Downloading', size && Math.min(1, received / size));
-        yield chunk;
-      }
-    }, createWriteStream(file));
-    return file;
-  } catch (cause) {
-    request.abort();
-    if (cause instanceof OperatorError) throw cause;
-    throw new OperatorError(`Cannot download the extract: ${(cause as Error).message}`, { cause });
-  }
 }
 
 async function list(): Promise<void> {
@@ -111,7 +82,8 @@ export const regionCommand = new Command('region').description(
 );
 
 regionCommand
-  .command('add <name>')
+  .command('add')
+  .argument('<name>', 'what the map and search call it, such as Andorra')
   .description('import an OpenStreetMap extract, replacing a region of the same name')
   .requiredOption('--osm <file or URL>', 'an .osm.pbf extract')
   .option('--elevation <file or folder>', 'SRTM tiles: .hgt, .hgt.zip or .hgt.gz')
@@ -123,6 +95,7 @@ regionCommand
   .action(add);
 regionCommand.command('list').description('show the installed regions').action(list);
 regionCommand
-  .command('remove <name>')
+  .command('remove')
+  .argument('<name>', 'as shown by "region list"')
   .description('remove a region; saved routes keep their paths')
   .action(remove);

@@ -11,5 +11,7 @@ export const serveCommand = new Command('serve')
     const server = await startServer(settings);
     announceReady('Car Meet Map', server, settings);
     await stopping;
+    server.context.log.info('stopping');
     await server.stop();
+    server.context.log.info('stopped');
   });

@@ -1,7 +1,7 @@
 import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { LatLng } from '@car-meet-map/contract/geometry';
-import { OperatorError } from '../../operator-error.ts';
+import { OperatorError, reasonOf } from '../../operator-error.ts';
 import { HeightGrid } from './height-grid.ts';
 
 /** Finds a tile such as N42E001, if it has it. */
@@ -47,7 +47,7 @@ export function elevationFromServer(baseUrl: string): ElevationSource {
       if (!response.ok) throw new Error(`the server answered ${response.status}`);
       bytes = await response.arrayBuffer();
     } catch (cause) {
-      throw new OperatorError(`Cannot download ${url}: ${(cause as Error).message}`, { cause });
+      throw new OperatorError(`Cannot download ${url}: ${reasonOf(cause)}`, { cause });
     }
     return new HeightGrid(name, Buffer.from(bytes));
   };
