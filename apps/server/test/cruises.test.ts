@@ -3,75 +3,44 @@ import { test } from 'node:test';
 import { unblockDriver } from '@car-meet-map/contract/blocks';
 import {
   callWaitUp,
-  cruiseChannel,
   endCruise,
   enterMeetCruise,
   getCruise,
   getCruiseDrive,
   getMeetCruise,
-  joinCruise,
   listCruises,
   pauseInCruise,
-  removeCruiseMember,
   reportArrival,
   setCruiseSharing,
   setRegroup,
-  startCruise,
-  watchCruise,
 } from '@car-meet-map/contract/cruises';
-import { boxAround } from '@car-meet-map/contract/geometry';
 import { joinMeet, removeGuest } from '@car-meet-map/contract/meets';
 import { goOffline } from '@car-meet-map/contract/presence';
-import { createRoute, deleteRoute, getRoute } from '@car-meet-map/contract/routes';
+import { deleteRoute, getRoute } from '@car-meet-map/contract/routes';
 import { HOUR, MINUTE } from '@car-meet-map/contract/time';
 import { updateMe } from '@car-meet-map/contract/users';
 import { addZone } from '@car-meet-map/contract/zones';
 import { block } from './support/block.ts';
+import {
+  about,
+  drive,
+  HERE,
+  join,
+  newCruise,
+  newRoute,
+  read,
+  remove,
+  start,
+} from './support/cruises.ts';
 import { eventually, refused } from './support/expect.ts';
 import * as meets from './support/meets.ts';
 import { befriend, startTestServer } from './support/server.ts';
 import { settle } from './support/settle.ts';
-import { connect } from './support/socket.ts';
 
 const server = await startTestServer();
-const HERE = { lat: 57.6995, lng: 11.945 };
-const STOPS = [HERE, { lat: 57.689, lng: 11.908 }];
-
-const about = ({ id }, body) => ({ params: { cruiseId: id }, body });
-const read = (user, cruise) => user.call(getCruise, about(cruise));
-const join = (user, { join_code }, show_to_members) =>
-  user.call(joinCruise, { body: { code: join_code, show_to_members } });
-const remove = (user, cruise, { id }) =>
-  user.call(removeCruiseMember, { params: { cruiseId: cruise.id, userId: id } });
-const newRoute = (author, changes) =>
-  author.call(createRoute, {
-    body: { title: 'Harbour Run', visibility: 'public', stops: STOPS, ...changes },
-  });
-const start = (leader, route) => leader.call(startCruise, { body: { route_id: route.id } });
-
-async function newCruise(changes) {
-  const leader = await server.signUp('leader');
-  const route = await newRoute(leader, changes);
-  return { leader, route, cruise: await start(leader, route) };
-}
-
-/** A live socket with the cruise and the main map open. `seen` is the cruise's pins. */
-async function drive(user, cruise) {
-  const client = await connect(user);
-  const seen = new Set();
-  client.socket.on(cruiseChannel, (message) => {
-    if (message.event === 'UPDATE') seen.add(message.new.user_id);
-    if (message.event === 'DELETE') seen.delete(message.old.user_id);
-  });
-  const events = client.record(cruiseChannel);
-  client.send(watchCruise, { cruise_id: cruise.id });
-  client.watch(boxAround(HERE, 5000));
-  client.goLiveAt(HERE);
-  return { ...client, seen, events, heard: (name) => events.some(({ event }) => event === name) };
-}
 
 test('who sees whom: every setting, with and without the choice, on each surface', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const [friend, stranger, blocked] = await Promise.all([1, 2, 3].map(() => server.signUp()));
   const viewers = { friend, stranger, blocked };
   const table = [
@@ -109,7 +78,7 @@ test('who sees whom: every setting, with and without the choice, on each surface
 });
 
 test('joining does not make anyone live, and a non-member gets nothing', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const [member, outsider] = [await server.signUp(), await server.signUp()];
   await befriend(leader, outsider);
   await join(member, cruise, true);
@@ -148,7 +117,7 @@ for (const [name, end] of Object.entries({
   'sees the cruise ended': ({ leader, cruise }) => leader.call(endCruise, about(cruise)),
 })) {
   test(`a pin comes down, and stays down, when its driver ${name}`, async () => {
-    const { leader, cruise } = await newCruise();
+    const { leader, cruise } = await newCruise(server);
     const [driver, viewer] = [await server.signUp(), await server.signUp()];
     await join(driver, cruise, true);
     await join(viewer, cruise);
@@ -164,7 +133,7 @@ for (const [name, end] of Object.entries({
 }
 
 test('someone who left can come back, and someone who was removed cannot', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const member = await server.signUp();
   await leader.call(setCruiseSharing, about(cruise, { show_to_members: true }));
   await join(member, cruise, true);
@@ -183,7 +152,7 @@ test('someone who left can come back, and someone who was removed cannot', async
 });
 
 test('wrong cruise codes and wrong meet codes share one limit', async () => {
-  const { cruise } = await newCruise();
+  const { cruise } = await newCruise(server);
   const guesser = await server.signUp();
   for (let tries = 0; tries < 4; tries++)
     await refused(join(guesser, { join_code: 'ZZZZZZ' }), 404);
@@ -192,7 +161,7 @@ test('wrong cruise codes and wrong meet codes share one limit', async () => {
 });
 
 test('the hundredth car is the last, also in a race', async () => {
-  const { cruise } = await newCruise();
+  const { cruise } = await newCruise(server);
   const users = Array.from({ length: 98 }, (_, n) => ({
     email: `filler${n}@example.com`,
     username: `filler${n}`,
@@ -212,7 +181,7 @@ test('the hundredth car is the last, also in a race', async () => {
 });
 
 test('a friends-only route is open to members while the cruise lasts', async () => {
-  const { leader, route, cruise } = await newCruise({ visibility: 'friends' });
+  const { leader, route, cruise } = await newCruise(server, { visibility: 'friends' });
   const [friend, member] = [await server.signUp(), await server.signUp()];
   await befriend(leader, friend);
   await refused(start(friend, route), 403);
@@ -227,7 +196,7 @@ test('a friends-only route is open to members while the cruise lasts', async () 
 });
 
 test('a cruise outlives its route, but not its leader', async () => {
-  const { leader, route, cruise } = await newCruise();
+  const { leader, route, cruise } = await newCruise(server);
   const member = await server.signUp();
   await join(member, cruise);
   await leader.call(deleteRoute, { params: { routeId: route.id } });
@@ -239,7 +208,7 @@ test('a cruise outlives its route, but not its leader', async () => {
 });
 
 test('wait-up, pauses and the regroup point reach those who may know', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const [shown, hidden] = [
     await server.signUp(),
     await server.signUp('h', { visibility: 'hidden' }),
@@ -302,7 +271,7 @@ test("a meet's host starts its cruise, and those who may see its route join with
 });
 
 test('a block with the leader takes a driver out, and unblocking does not put them back', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const [blocked, blocker] = [await server.signUp(), await server.signUp()];
   for (const [member, one, other] of [
     [blocked, leader, blocked],
@@ -331,7 +300,7 @@ test("a guest who is removed from a meet loses its cruise's pins", async () => {
 });
 
 test('the leader learns of an arrival, unless its driver is hidden', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const seen = [];
   for (const visibility of ['friends', 'hidden']) {
     const member = await server.signUp('member', { visibility });
@@ -343,7 +312,7 @@ test('the leader learns of an arrival, unless its driver is hidden', async () =>
 });
 
 test('after 12 hours it is over without the job, and the job leaves no trace', async () => {
-  const { leader, cruise } = await newCruise();
+  const { leader, cruise } = await newCruise(server);
   const client = await drive(leader, cruise);
   await settle(client);
   server.clock.advance(12 * HOUR);
