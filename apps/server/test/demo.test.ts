@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { Api } from '@car-meet-map/client/api';
 import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
+import { cruiseChannel, enterMeetCruise, watchCruise } from '@car-meet-map/contract/cruises';
 import { listFeed } from '@car-meet-map/contract/feed';
 import { listFriends, sendFriendRequest } from '@car-meet-map/contract/friends';
 import { metresBetween } from '@car-meet-map/contract/geometry';
@@ -41,7 +42,8 @@ test('simulated drivers follow the roads, accept requests and rate routes, and `
 
   const { pins, watch, socket } = await connect({ url, token });
   watch(BUNDLED.bounds);
-  await eventually(() => assert.equal(pins.size, 40));
+  // The cruise's cars set out once its route has been planned.
+  await eventually(() => assert.equal(pins.size, 40), 90_000);
   const first = new Map(pins);
   await eventually(() => {
     for (const [id, pin] of pins) assert.ok(metresBetween(pin, first.get(id)) > 1);
@@ -71,6 +73,17 @@ test('simulated drivers follow the roads, accept requests and rate routes, and `
       assert.ok(distance_m > 1000 && rating.count >= 9 && rating.average >= 3, title);
     }
   });
+
+  const [meet] = (await api.call(listLiveMeets, { query: BUNDLED.centre })).items;
+  const cruise = await eventually(async () => {
+    const joined = await api.call(enterMeetCruise, { params: { meetId: meet.id }, body: {} });
+    assert.equal(joined.member_count, 7);
+    return joined;
+  });
+  const cruising = new Set();
+  socket.on(cruiseChannel, (message) => message.new && cruising.add(message.new.user_id));
+  socket.send(watchCruise, { cruise_id: cruise.id });
+  await eventually(() => assert.equal(cruising.size, 6));
   socket.close();
   assert.equal(await demo.stop(), 0);
   assert.doesNotMatch(demo.output(), /stumbled/);
