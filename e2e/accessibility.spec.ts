@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
+import { joinCruise, startCruise } from '@car-meet-map/contract/cruises';
 import { sendFriendRequest } from '@car-meet-map/contract/friends';
 import { announce } from '@car-meet-map/contract/meets';
 import { sendPing } from '@car-meet-map/contract/pings';
@@ -38,18 +39,24 @@ async function arrange(server, park) {
   await comment(me, meet);
   await me.call(announce, about(meet, { body: 'North gate' }));
   await me.call(sendPing, { body: {} });
-  return { me, friend, meet, route };
+  const cruise = await me.call(startCruise, { body: { route_id: route.id } });
+  await friend.call(joinCruise, { body: { code: cruise.join_code } });
+  return { me, friend, meet, route, cruise };
 }
 
 /** By router file: its address, and words that show it has loaded. */
-const screensFor = ({ friend, meet, route }) => ({
+const screensFor = ({ friend, meet, route, cruise }) => ({
   '(tabs)/index': ['', 'Go live'],
   '(tabs)/meets': ['meets', 'Happening now'],
   '(tabs)/routes': ['routes', 'Loop'],
   '(tabs)/friends': ['friends', 'Suggested'],
   '(tabs)/feed': ['feed', 'posted the route'],
   '+not-found': ['no/such/page', 'Wrong turn'],
+  'c/[code]': ['c/ABCDEF', 'Join the cruise'],
+  'cruise/[id]': [`cruise/${cruise.id}`, 'Wait up'],
   'guests/[id]': [`guests/${meet.id}`, 'Nobody yet'],
+  'guide/meet/[id]': [`guide/meet/${meet.id}`, 'Stop guidance'],
+  'guide/route/[id]': [`guide/route/${route.id}`, 'Stop guidance'],
   inbox: ['inbox', 'wants to be friends'],
   'invite/[id]': [`invite/${meet.id}`, 'Tap to choose'],
   'm/[id]': [`m/${meet.id}`, 'Hello'],

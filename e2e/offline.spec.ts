@@ -1,4 +1,5 @@
 import { LiveSocket } from '@car-meet-map/client/socket';
+import { startCruise } from '@car-meet-map/contract/cruises';
 import { listComments } from '@car-meet-map/contract/meets';
 import { listNotices } from '@car-meet-map/contract/notices';
 import { presenceChannel, watchBox } from '@car-meet-map/contract/presence';
@@ -257,4 +258,26 @@ test('a copy is dropped once the server says that it is gone', async ({ server, 
   await phone.page.reload();
   await expect(phone.text('Not here')).toBeVisible();
   await expect.poll(() => onDisk(phone)).not.toContain(id);
+});
+
+test('after a cold start with no signal, a cruise still guides', async ({
+  server,
+  openRoaming,
+}) => {
+  const leader = await server.signUp('leader');
+  const route = await leader.call(createRoute, {
+    body: { title: 'Run', visibility: 'public', stops: STOPS },
+  });
+  const { id } = await leader.call(startCruise, { body: { route_id: route.id } });
+  const [lng, lat] = route.path.coordinates[0];
+  const phone = await openRoaming(leader, { at: { lat, lng }, path: `/app/cruise/${id}` });
+  await installed(phone);
+  await expect.poll(() => onDisk(phone)).toMatch(/"\/cruises\/{cruiseId}\/drive"/);
+
+  await phone.loseSignal();
+  await phone.page.reload();
+  await expect(phone.text('You have no signal. Guidance continues.')).toBeVisible();
+  await expect(phone.page.getByTestId('turn')).toContainText(
+    route.turns[1].instruction.slice(0, -1),
+  );
 });

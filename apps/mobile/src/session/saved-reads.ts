@@ -1,5 +1,6 @@
 /** Keeps a copy of some reads on the device, so that they are there after a cold start offline. */
 import { getConfig } from '@car-meet-map/contract/config';
+import { getCruiseDrive, listCruises } from '@car-meet-map/contract/cruises';
 import { ApiError } from '@car-meet-map/contract/errors';
 import { getMeet, listComments, listMyMeets } from '@car-meet-map/contract/meets';
 import { getRoute, listRoutes } from '@car-meet-map/contract/routes';
@@ -18,6 +19,8 @@ export const SAVED_READS = [
   listComments,
   listRoutes,
   getRoute,
+  listCruises,
+  getCruiseDrive,
 ];
 
 const KEEP_FOR_MS = 30 * DAY;
@@ -90,4 +93,5 @@ export function saveReads(queries: QueryClient, isSignedIn: () => boolean): () =
   });
 }
 
-const isGone = (error: unknown): boolean => error instanceof ApiError && error.status === 404;
+export const isGone = (error: unknown): boolean =>
+  error instanceof ApiError && error.status === 404;

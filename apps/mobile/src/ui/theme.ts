@@ -22,6 +22,7 @@ export interface Theme {
 
 /** The same in both themes. */
 export const ACCENT = '#FFC53D';
+export const DETOUR = '#3D8BF2';
 
 const DARK: Theme = {
   name: 'dark',

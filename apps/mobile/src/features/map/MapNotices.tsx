@@ -4,6 +4,7 @@ import { ConnectionBanner } from '../../session/feedback';
 import { useServerConfig } from '../../session/queries';
 import { Banner } from '../../ui/Banner';
 import { DemoIcon, NoLocationIcon } from '../../ui/icons';
+import { MyCruises } from '../cruise/entry';
 import { usePresence, usePresenceState } from '../presence/presence-context';
 import { ZoneOffer } from '../privacy/ZoneOffer';
 
@@ -15,6 +16,7 @@ export function MapNotices({ onDropPin }: { onDropPin(): void }): ReactNode {
   return (
     <>
       <ConnectionBanner />
+      <MyCruises />
       <ZoneOffer />
       {denied && !dropped && (
         <Banner

@@ -10,6 +10,7 @@ import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
+import { MeetDriving } from '../cruise/MeetDriving';
 import { Announcement } from './Announcement';
 import { CommentBox } from './CommentBox';
 import { Comments } from './Comments';
@@ -68,6 +69,7 @@ function MeetDetail({ meet }: { meet: Meet }): ReactNode {
         )}
         <MeetFacts meet={meet} />
         <Rsvp meet={meet} />
+        <MeetDriving meet={meet} isOn={isOn(meet)} hosting={hosting} />
         {isOn(meet) && <Announcement meet={meet} />}
         {hosting && isOn(meet) && <HostTools meet={meet} />}
         {description !== '' && <Text selectable>{description}</Text>}

@@ -1,4 +1,5 @@
 import {
+  joinMeet,
   listLiveMeets,
   listMeetsTonight,
   listMyMeets,
@@ -10,6 +11,7 @@ import { SECOND } from '@car-meet-map/contract/time';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { JoinField } from '../../session/JoinField';
 import { ConnectionBanner, Loaded } from '../../session/feedback';
 import { readOn, useReadAll, useReadPages } from '../../session/queries';
 import { useUnits } from '../../session/units';
@@ -24,8 +26,8 @@ import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { useNearMe } from '../map/nearby';
 import { ProfileButton } from '../profile/ProfileButton';
-import { JoinField } from './JoinField';
 import { MeetCard } from './MeetCard';
+import { MEETS } from './reads';
 
 const REFRESH_MS = 30 * SECOND;
 
@@ -75,7 +77,12 @@ export function MeetsScreen(): ReactNode {
     <Screen list title="Meets" action={actions}>
       <Column gap={8} style={{ paddingHorizontal: GUTTER }}>
         <ConnectionBanner />
-        <JoinField />
+        <JoinField
+          label="Join with code"
+          endpoint={joinMeet}
+          refreshes={MEETS}
+          onJoined={({ id }) => router.push(`/m/${id}`)}
+        />
       </Column>
       {entries.length > 0 ? (
         <List

@@ -9,18 +9,23 @@ import { Dialog } from '../../ui/Dialog';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { themedStyles, TOUCH, useTheme } from '../../ui/theme';
+import { useMyCruises } from '../cruise/reads';
 import { MyVisibility } from '../profile/VisibilityChoice';
 import { DurationChoice } from './DurationChoice';
 import type { PresenceState } from './presence';
 import { usePresence, usePresenceState } from './presence-context';
 
-const AUDIENCE: Record<Visibility, string> = {
+type Audience = Visibility | 'cruise';
+
+const AUDIENCE: Record<Audience, string> = {
+  cruise: 'Friends and your cruise',
   everyone: 'Everyone can see you',
   friends: 'Friends only',
   hidden: 'Nobody can see you',
 };
 
-const AUDIENCE_TO_BE: Record<Visibility, string> = {
+const AUDIENCE_TO_BE: Record<Audience, string> = {
+  cruise: 'For friends and your cruise',
   everyone: 'Go live for everyone',
   friends: 'Go live for friends',
   hidden: 'Set to hidden',
@@ -44,7 +49,7 @@ function describe(
     inZone,
     endsAt,
   }: Pick<PresenceState, 'sharing' | 'signal' | 'inZone' | 'endsAt'>,
-  visibility: Visibility,
+  visibility: Audience,
   connected: boolean,
 ): [title: string, detail: string] {
   if (sharing === 'off') return ["You're offline", AUDIENCE_TO_BE[visibility]];
@@ -56,19 +61,30 @@ function describe(
   return [timed ? `Live until ${clockTime(endsAt)}` : SIGNAL[signal], AUDIENCE[visibility]];
 }
 
+interface Props {
+  /** In a cruise, its own choice. Elsewhere, any cruise that I show myself to counts. */
+  inCruise?: boolean;
+  /** Replaces asking for the location and going live. */
+  onGoLive?(): void;
+  /** More choices of who sees me. */
+  children?: ReactNode;
+}
+
 /** Always says whether I am live and who can see me. */
-export function LiveBar({ onGoLive }: { onGoLive(): void }): ReactNode {
+export function LiveBar({ inCruise, onGoLive, children }: Props): ReactNode {
   const [presence, theme, styles] = [usePresence(), useTheme(), useStyles()];
   const state = usePresenceState(
     useShallow(({ sharing, signal, inZone, endsAt }) => ({ sharing, signal, inZone, endsAt })),
   );
   const { visibility } = useMe();
+  const inAnyCruise = useMyCruises().some(({ show_to_members }) => show_to_members);
   const connected = useSocketStatus() === 'ready';
   const [choosing, setChoosing] = useState(false);
 
   const live = state.sharing === 'live';
   const shown = live && connected && visibility !== 'hidden' && !state.inZone;
-  const [title, detail] = describe(state, visibility, connected);
+  const audience = visibility === 'friends' && (inCruise ?? inAnyCruise) ? 'cruise' : visibility;
+  const [title, detail] = describe(state, audience, connected);
   return (
     <Row gap={0} style={[styles.bar, shown && { borderColor: theme.live }]}>
       <Touchable
@@ -97,12 +113,15 @@ export function LiveBar({ onGoLive }: { onGoLive(): void }): ReactNode {
           kind="primary"
           label={state.sharing === 'off' ? 'Go live' : 'Resume'}
           style={styles.button}
-          onPress={onGoLive}
+          onPress={
+            onGoLive ?? (() => void presence.locate().then((found) => found && presence.goLive()))
+          }
         />
       )}
       {choosing && (
         <Dialog title="Who can see you?" closeLabel="Done" onClose={() => setChoosing(false)}>
           <MyVisibility />
+          {children}
           <DurationChoice />
         </Dialog>
       )}

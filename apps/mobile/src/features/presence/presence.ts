@@ -42,7 +42,8 @@ export class Presence {
   }));
   readonly #sharing: Sharing;
   readonly #tracker = new LocationTracker(watchLocation, ({ signal, fix }) => {
-    this.state.setState({ signal, fix });
+    // In one step, so that nobody who hears of the fix takes it to be outside a zone.
+    this.state.setState({ signal, fix, inZone: this.#isInZone(fix) });
     this.#offerPosition();
   });
   #privacy: Privacy = { visibility: 'hidden', zones: [] };
@@ -95,6 +96,11 @@ export class Presence {
     this.#sharing.stop();
   }
 
+  /** Has a parked phone send its position as often as a slowly moving one would. */
+  repeatPosition(): void {
+    this.#offerPosition();
+  }
+
   /** Leaving a dropped pin for the real position ends sharing: that needs a tap of its own. */
   dropPin(droppedPin: LatLng | undefined): void {
     if (!droppedPin) this.goOffline();
@@ -129,10 +135,14 @@ export class Presence {
     else this.#tracker.stop();
   }
 
+  #isInZone(fix: LatLng | undefined): boolean {
+    return fix !== undefined && isInAnyZone(this.#privacy.zones, fix);
+  }
+
   #offerPosition(): void {
     const { signal, fix } = this.state.getState();
     const { visibility, zones } = this.#privacy;
-    this.state.setState({ inZone: fix !== undefined && isInAnyZone(zones, fix) });
+    this.state.setState({ inZone: this.#isInZone(fix) });
     const sendable = signal === 'good' && fix && visibility !== 'hidden';
     // A copy counts as news, so a parked driver who stops hiding is sent again.
     this.#sharing.setPosition(sendable ? { ...fix } : undefined, zones);

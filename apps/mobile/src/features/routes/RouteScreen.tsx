@@ -8,7 +8,6 @@ import {
   type Route,
 } from '@car-meet-map/contract/routes';
 import { useState, type ReactNode } from 'react';
-import { openDirections } from '../../platform/directions';
 import { ConnectionBanner, WriteFailure } from '../../session/feedback';
 import { useMe } from '../../session/queries';
 import { useUnits } from '../../session/units';
@@ -16,16 +15,18 @@ import { useWrite } from '../../session/writes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { countOf, formatDistance } from '../../ui/format';
-import { NavigateIcon, RouteIcon, StarIcon } from '../../ui/icons';
+import { RouteIcon, StarIcon } from '../../ui/icons';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TOUCH, useTheme } from '../../ui/theme';
+import { StartCruiseButton } from '../cruise/entry';
 import { Figure, PlanSummary, useChartPointer } from './PlanSummary';
 import { RouteActions } from './RouteActions';
 import { RouteMap } from './RouteMap';
 import { SaveMapButton } from './SaveMapButton';
+import { ToFirstStop } from './ToFirstStop';
 import { WithRoute } from './WithRoute';
 import { byline, formatRating } from './wording';
 
@@ -46,12 +47,10 @@ function RouteDetail({ route }: { route: Route }): ReactNode {
       hero={<RouteMap stops={stops} path={path} dot={pointer.place} fitKey={path} />}
       action={<RouteActions route={route} mine={mine} />}
       footer={
-        <Button
-          kind="primary"
-          icon={NavigateIcon}
-          label="To first stop"
-          onPress={() => stops[0] && void openDirections(stops[0])}
-        />
+        <Row gap={8}>
+          <ToFirstStop route={route} />
+          <StartCruiseButton route={route} />
+        </Row>
       }
     >
       <Column gap={0} style={{ marginTop: 8, marginBottom: -8 }}>

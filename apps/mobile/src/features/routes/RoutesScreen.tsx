@@ -19,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
+import { JoinCruiseField, MyCruises } from '../cruise/entry';
 import { ProfileButton } from '../profile/ProfileButton';
 import { Sparkline } from './ElevationChart';
 import { byline, formatRating } from './wording';
@@ -52,6 +53,8 @@ export function RoutesScreen(): ReactNode {
     <Screen list title="Routes" action={actions}>
       <Column gap={6} style={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}>
         <ConnectionBanner />
+        <MyCruises />
+        <JoinCruiseField />
         <Row
           role="radiogroup"
           aria-label="Whose routes"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { preloadScreens } from '../../platform/screen-code';
 import { useOpenSocket } from '../../session/account';
 import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
+import { RideProvider } from '../cruise/ride-context';
 import { useFriendEvents } from '../friends/friend-events';
 import { LiveMapProvider } from '../map/live-map-context';
 import { MapScreen } from '../map/MapScreen';
@@ -21,15 +22,17 @@ export function MemberApp(): ReactNode {
   useEffect(preloadScreens, []);
   return (
     <PresenceProvider>
-      <LiveMapProvider>
-        <View style={styles.window}>
-          <View style={wide ? styles.panel : styles.rest}>
-            <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
+      <RideProvider>
+        <LiveMapProvider>
+          <View style={styles.window}>
+            <View style={wide ? styles.panel : styles.rest}>
+              <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
+            </View>
+            {wide && <MapScreen />}
+            <Alerts />
           </View>
-          {wide && <MapScreen />}
-          <Alerts />
-        </View>
-      </LiveMapProvider>
+        </LiveMapProvider>
+      </RideProvider>
     </PresenceProvider>
   );
 }

@@ -17,7 +17,7 @@ import type { MapViewProps } from './types';
 setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
 
 export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode {
-  const { styleUrl, markers, path, insetBottom } = props;
+  const { styleUrl, markers, path, detour, insetBottom } = props;
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibre>(null);
   const latest = useEffectEvent(() => props);
@@ -48,8 +48,12 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
     }
     reportViewport();
     map.on('moveend', reportViewport);
+    map.on('movestart', ({ originalEvent }) => originalEvent && latest().onGesture?.());
     map.on('style.load', () => {
-      map.addSource(PATH, { type: 'geojson', data: pathCollection(latest().path) });
+      map.addSource(PATH, {
+        type: 'geojson',
+        data: pathCollection(latest().path, latest().detour),
+      });
       map.addLayer({
         id: PATH,
         type: 'line',
@@ -78,8 +82,9 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
   useEffect(() => void mapRef.current?.setStyle(styleUrl, { diff: false }), [styleUrl]);
 
   useEffect(
-    () => void mapRef.current?.getSource<GeoJSONSource>(PATH)?.setData(pathCollection(path)),
-    [path],
+    () =>
+      void mapRef.current?.getSource<GeoJSONSource>(PATH)?.setData(pathCollection(path, detour)),
+    [path, detour],
   );
 
   useImperativeHandle(ref, () => ({
@@ -89,6 +94,18 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
         maxZoom: MAX_FIT_ZOOM,
         animate: false,
       }),
+    follow({ lat, lng, zoom, bearing }, ahead, duration) {
+      const map = mapRef.current;
+      const padding = { top: ahead, right: 0, bottom: 0, left: 0 };
+      map?.easeTo({
+        center: [lng, lat],
+        zoom,
+        bearing,
+        padding,
+        duration,
+        easing: (share) => share,
+      });
+    },
     flyTo({ lat, lng, zoom }, coveredBelow = 0) {
       const offset: [number, number] = [0, -coveredBelow / 2];
       mapRef.current?.flyTo({ center: [lng, lat], zoom, offset, duration: FLIGHT_MS });

@@ -24,6 +24,16 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
       const { top, right, bottom, left } = FIT_PADDING;
       camera.current?.fitBounds([east, north], [west, south], [top, right, bottom, left], 0);
     },
+    follow({ lat, lng, zoom, bearing }, ahead, durationMs) {
+      camera.current?.setCamera({
+        centerCoordinate: [lng, lat],
+        zoomLevel: zoom,
+        heading: bearing,
+        padding: { paddingTop: ahead, paddingLeft: 0, paddingRight: 0, paddingBottom: 0 },
+        animationMode: 'linearTo',
+        animationDuration: durationMs,
+      });
+    },
     flyTo({ lat, lng, zoom }, coveredBelow = 0) {
       camera.current?.setCamera({
         centerCoordinate: [lng, lat],
@@ -50,6 +60,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
       logoPosition={{ bottom: insetBottom, left: 16 }}
       attributionPosition={{ bottom: insetBottom, left: 104 }}
       onCameraChanged={(state) => {
+        if (state.gestures?.isGestureActive) props.onGesture?.();
         // A map whose pins glide is never idle, so a pause in the camera's changes stands in.
         clearTimeout(reported.current);
         reported.current = setTimeout(() => props.onViewportChange(viewportOf(state)), SETTLE_MS);
@@ -68,7 +79,7 @@ export function MapView({ ref, initialCamera, insetBottom, ...props }: MapViewPr
           zoomLevel: initialCamera.zoom,
         }}
       />
-      <PathSource path={props.path} />
+      <PathSource path={props.path} detour={props.detour} />
       <MarkerImages markers={props.markers} />
       <MarkerSource markers={props.markers} onMarkerPress={props.onMarkerPress} />
     </Mapbox.MapView>

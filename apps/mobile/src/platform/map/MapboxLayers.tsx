@@ -29,9 +29,10 @@ const PATH_STYLE = camelCased({ ...PATH_LAYOUT, ...PATH_PAINT });
 
 export const PathSource = memo(function PathSource({
   path,
-}: Pick<MapViewProps, 'path'>): ReactNode {
+  detour,
+}: Pick<MapViewProps, 'path' | 'detour'>): ReactNode {
   return (
-    <Mapbox.ShapeSource id={PATH} shape={pathCollection(path)}>
+    <Mapbox.ShapeSource id={PATH} shape={pathCollection(path, detour)}>
       <Mapbox.LineLayer id={PATH} style={PATH_STYLE} />
     </Mapbox.ShapeSource>
   );

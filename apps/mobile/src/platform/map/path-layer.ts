@@ -1,19 +1,23 @@
 /** The layer that both maps draw a route with. */
-import type { FeatureCollection, LineString } from 'geojson';
-import { ACCENT } from '../../ui/theme';
+import type { Feature, FeatureCollection, LineString } from 'geojson';
+import { ACCENT, DETOUR } from '../../ui/theme';
 
 export const PATH = 'route-path';
 export const PATH_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
-export const PATH_PAINT = { 'line-color': ACCENT, 'line-width': 5 };
+export const PATH_PAINT = { 'line-color': ['get', 'color'] as ['get', string], 'line-width': 5 };
 
 /** Points around a fitted path, leaving room for the controls at the top. */
 export const FIT_PADDING = { top: 84, right: 40, bottom: 40, left: 40 };
 export const MAX_FIT_ZOOM = 16;
 
-export function pathCollection(path?: LineString): FeatureCollection {
-  const drawable = path && path.coordinates.length > 1;
+export function pathCollection(path?: LineString, detour?: LineString): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: drawable ? [{ type: 'Feature', geometry: path, properties: {} }] : [],
+    features: [lineOf(path, ACCENT), lineOf(detour, DETOUR)].flat(),
   };
+}
+
+function lineOf(geometry: LineString | undefined, color: string): Feature[] {
+  const drawable = geometry && geometry.coordinates.length > 1;
+  return drawable ? [{ type: 'Feature', geometry, properties: { color } }] : [];
 }

@@ -37,6 +37,8 @@ export interface Viewport extends Camera {
 export interface MapHandle {
   /** Puts the place in the middle of what `coveredBelow` points of sheet leave free. */
   flyTo(camera: Camera, coveredBelow?: number): void;
+  /** Glides at an even pace, turning `bearing` to the top and keeping `ahead` more points above the place. */
+  follow(camera: Camera & { bearing: number }, ahead: number, durationMs: number): void;
   fit(box: BBox): void;
 }
 
@@ -48,9 +50,13 @@ export interface MapViewProps {
   markers: StoreApi<Marker[]>;
   /** Drawn under the markers. */
   path?: LineString;
+  /** The way back to the path, in another colour. */
+  detour?: LineString;
   /** Points of the bottom edge that controls cover; the map's credit stays above them. */
   insetBottom: number;
   onViewportChange(viewport: Viewport): void;
+  /** The driver is moving the map by hand. */
+  onGesture?(): void;
   onMarkerPress?(id: string): void;
   onMapPress?(place: LatLng): void;
 }

@@ -1,27 +1,34 @@
+import type { joinCruise } from '@car-meet-map/contract/cruises';
+import type { Endpoint } from '@car-meet-map/contract/endpoint';
 import { joinMeet } from '@car-meet-map/contract/meets';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { WriteFailure } from '../../session/feedback';
-import { useWrite } from '../../session/writes';
-import { Button } from '../../ui/Button';
-import { Field, submitter, VERBATIM } from '../../ui/Field';
-import { KeyIcon } from '../../ui/icons';
-import { RADIUS } from '../../ui/theme';
-import { MEETS } from './reads';
+import { Button } from '../ui/Button';
+import { Field, submitter, VERBATIM } from '../ui/Field';
+import { KeyIcon } from '../ui/icons';
+import { RADIUS } from '../ui/theme';
+import { WriteFailure } from './feedback';
+import { useWrite } from './writes';
 
-export function JoinField(): ReactNode {
+interface Props {
+  label: string;
+  endpoint: typeof joinMeet | typeof joinCruise;
+  refreshes: Endpoint[];
+  onJoined(joined: { id: string }): void;
+}
+
+export function JoinField({ label, endpoint, refreshes, onJoined }: Props): ReactNode {
   const form = useForm({
     resolver: yupResolver(joinMeet.body),
     defaultValues: { code: '' },
   });
-  const joining = useWrite(joinMeet, {
+  const joining = useWrite(endpoint, {
     form,
-    refreshes: MEETS,
-    onDone({ id }) {
+    refreshes,
+    onDone(joined) {
       form.reset();
-      router.push(`/m/${id}`);
+      onJoined(joined);
     },
   });
   const submit = submitter(form, (body) => joining.send({ body }));
@@ -30,8 +37,8 @@ export function JoinField(): ReactNode {
       <Field
         control={form.control}
         name="code"
-        label="Join with code"
-        placeholder="Join with code"
+        label={label}
+        placeholder={label}
         icon={KeyIcon}
         enterKeyHint="go"
         onSubmitEditing={submit}

@@ -1,0 +1,1 @@
+export { JoinCruiseScreen as default } from '../../features/cruise/JoinCruiseScreen';

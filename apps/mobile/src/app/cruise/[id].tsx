@@ -1,0 +1,1 @@
+export { CruiseScreen as default } from '../../features/cruise/CruiseScreen';

@@ -1,0 +1,1 @@
+export { ToMeetScreen as default } from '../../../features/guidance/DestinationScreen';

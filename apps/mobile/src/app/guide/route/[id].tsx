@@ -1,0 +1,1 @@
+export { ToFirstStopScreen as default } from '../../../features/guidance/DestinationScreen';
