@@ -1,26 +1,18 @@
-import {
-  cruiseChannel,
-  getCruise,
-  listCruises,
-  reportArrival,
-  type Cruise,
-} from '@car-meet-map/contract/cruises';
+import { cruiseChannel, getCruise, listCruises, type Cruise } from '@car-meet-map/contract/cruises';
 import type { Drive } from '@car-meet-map/contract/routes';
-import { SECOND } from '@car-meet-map/contract/time';
 import { usePathname } from 'expo-router';
-import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useAccount } from '../../session/account';
 import { useMe } from '../../session/queries';
 import { useRefreshOn } from '../../session/refresh';
 import { isGone } from '../../session/saved-reads';
-import { useWrite } from '../../session/writes';
+import { say } from '../guidance/voice';
 import { usePresence, usePresenceState } from '../presence/presence-context';
 import { useSpokenAlerts } from './alerts';
+import { useArrival } from './arrival';
 import { CRUISES, useCruise, useCruiseDrive, useMyCruises } from './reads';
 import { Ride } from './ride';
-
-const RETRY_ARRIVAL_MS = 3 * SECOND;
 
 interface Riding {
   /** The cruise whose screen was opened last. */
@@ -52,6 +44,7 @@ export function useRide(cruiseId: string, focused: boolean): Ride | undefined {
 
 function CurrentCruise({ riding }: { riding: StoreApi<Riding> }): ReactNode {
   const openedId = useStore(riding, (state) => state.openedId);
+  const onScreen = usePathname().startsWith('/cruise/');
   const live = usePresenceState(({ sharing }) => sharing === 'live');
   const unfinished = useMyCruises().find(({ arrived }) => !arrived);
   const cruiseId = openedId ?? (live ? unfinished?.id : undefined);
@@ -66,6 +59,7 @@ function CurrentCruise({ riding }: { riding: StoreApi<Riding> }): ReactNode {
     if (!gone) return;
     // The refusal deletes the saved copy.
     void refetch();
+    if (riding.getState().openedId) say('You are no longer in the cruise. Guidance has ended.');
     riding.setState({ openedId: undefined });
   }, [riding, gone, refetch]);
 
@@ -76,7 +70,7 @@ function CurrentCruise({ riding }: { riding: StoreApi<Riding> }): ReactNode {
       riding={riding}
       cruise={cruise.data}
       drive={drive}
-      opened={!!openedId}
+      driving={!!openedId && (live || onScreen)}
     />
   );
 }
@@ -85,16 +79,17 @@ interface UnderwayProps {
   riding: StoreApi<Riding>;
   cruise: Cruise;
   drive: Drive;
-  opened: boolean;
+  /** Its screen is open, or I went on from there while live. Otherwise it is silent and plans nothing. */
+  driving: boolean;
 }
 
-function Underway({ riding, cruise, drive, opened }: UnderwayProps): ReactNode {
+function Underway({ riding, cruise, drive, driving }: UnderwayProps): ReactNode {
   const [{ api, socket }, presence, { id: myId }] = [useAccount(), usePresence(), useMe()];
   const [ride] = useState(
     () => new Ride({ cruiseId: cruise.id, myId, drive, api, socket, presence }),
   );
   // Guidance to a meet or a first stop has the voice while it is open.
-  const leading = !usePathname().startsWith('/guide/') && opened;
+  const leading = !usePathname().startsWith('/guide/') && driving;
   useEffect(() => (leading ? ride.navigation.lead() : undefined), [ride, leading]);
   useEffect(() => ride.setMembers(cruise.members), [ride, cruise.members]);
   useEffect(() => {
@@ -105,16 +100,7 @@ function Underway({ riding, cruise, drive, opened }: UnderwayProps): ReactNode {
       riding.setState({ ride: undefined });
     };
   }, [riding, ride]);
-  useSpokenAlerts(ride, cruise, opened);
-
-  const arriving = useWrite(reportArrival, { refreshes: CRUISES });
-  const report = useEffectEvent(() => arriving.send({ params: { cruiseId: cruise.id } }));
-  const finished = useStore(ride.navigation.guidance, (now) => now?.status === 'finished');
-  useEffect(() => {
-    if (!finished || cruise.arrived) return undefined;
-    report();
-    const timer = setInterval(() => report(), RETRY_ARRIVAL_MS);
-    return () => clearInterval(timer);
-  }, [finished, cruise.arrived]);
+  useSpokenAlerts(ride, cruise, driving);
+  useArrival(ride, cruise);
   return null;
 }

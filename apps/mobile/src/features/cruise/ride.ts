@@ -29,7 +29,8 @@ interface RideParts {
   presence: Presence;
 }
 
-const isSharing = ({ sharing, inZone }: PresenceState): boolean => sharing === 'live' && !inZone;
+export const isSharing = ({ sharing, inZone }: PresenceState): boolean =>
+  sharing === 'live' && !inZone;
 
 /** My drive in one cruise: my own guidance, and where the others are along the route. */
 export class Ride {
