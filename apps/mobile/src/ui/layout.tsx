@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Pressable,
   View,
@@ -7,7 +7,7 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { GUTTER, RADIUS, useTheme } from './theme';
+import { DRIVING_TOUCH, GUTTER, RADIUS, useTheme } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -36,6 +36,9 @@ export function Card({ raised, style, ...rest }: StackProps & { raised?: boolean
 /** The label of a row or a card: its own words name it, so that what is seen is what is said. */
 export const READ_CONTENT = '';
 
+/** Under it, dialogs included, whatever can be tapped is large enough for a driver's glance. */
+export const WhileDriving = createContext(false);
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Required, so that nothing can be tapped that a screen reader cannot name. */
   label: string;
@@ -51,6 +54,7 @@ export function Touchable({
   disabled,
   ...rest
 }: TouchableProps): ReactNode {
+  const driving = use(WhileDriving);
   // On the web the space bar presses only buttons, though a keyboard's user expects it of choices.
   const choosesBySpace: PressableProps['onKeyDown'] = (event) => {
     if (event.nativeEvent.key !== ' ' || disabled) return;
@@ -64,7 +68,9 @@ export function Touchable({
       disabled={disabled}
       onKeyDown={rest.role === 'checkbox' || rest.role === 'radio' ? choosesBySpace : undefined}
       style={({ pressed }) => [
+        driving && { justifyContent: 'center' },
         style,
+        driving && { minWidth: DRIVING_TOUCH, minHeight: DRIVING_TOUCH },
         pressed && pressedStyle,
         (pressed || disabled) && { opacity: 0.6 },
       ]}

@@ -83,6 +83,7 @@ export const FONTS = {
 export const GUTTER = 16;
 export const RADIUS = 15;
 export const TOUCH = 44;
+export const DRIVING_TOUCH = 64;
 export const PANEL_WIDTH = 400;
 
 export function useTheme(): Theme {

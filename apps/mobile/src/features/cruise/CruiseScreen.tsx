@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import type { Marker } from '../../platform/map/types';
 import { Loaded } from '../../session/feedback';
 import { isGone } from '../../session/saved-reads';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { AddFriendIcon, FlagIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
@@ -14,6 +14,7 @@ import { Loading, StateMessage } from '../../ui/StateMessage';
 import { GuidanceView } from '../guidance/GuidanceView';
 import type { PinArt } from '../map/pin-art';
 import { LiveBar } from '../presence/LiveBar';
+import { CruiseButtons } from './CruiseButtons';
 import { CruisePanel } from './CruisePanel';
 import { InviteDialog } from './InviteDialog';
 import { useCruise, useCruiseDrive } from './reads';
@@ -58,15 +59,8 @@ function Driving({ ride, cruise }: { ride: Ride; cruise: Cruise }): ReactNode {
     <GuidanceView
       navigation={navigation}
       markersAt={markersAt}
-      actions={
-        <Button
-          compact
-          icon={AddFriendIcon}
-          label="Invite"
-          style={{ borderRadius: 22 }}
-          onPress={() => setInviting(true)}
-        />
-      }
+      footer={<CruiseButtons ride={ride} cruise={cruise} />}
+      actions={<IconButton icon={AddFriendIcon} label="Invite" onPress={() => setInviting(true)} />}
     >
       <CruisePanel ride={ride} cruise={cruise} />
       {inviting && <InviteDialog cruise={cruise} onClose={() => setInviting(false)} />}

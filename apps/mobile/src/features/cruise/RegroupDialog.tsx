@@ -27,8 +27,8 @@ export function RegroupDialog({ cruise, navigation, onClose }: Props): ReactNode
   const alongM = guidance?.alongM ?? 0;
 
   const choices: [label: string, atM: number | null][] = navigation.course.stopsM
-    .map((atM, index): [string, number] => [
-      `At stop ${index + 2}, in ${formatDistance(atM - alongM, units)}`,
+    .map((atM, index, { length }): [string, number] => [
+      `At ${index === length - 1 ? 'the finish' : `stop ${index + 2}`}, in ${formatDistance(atM - alongM, units)}`,
       atM,
     ])
     .filter(([, atM]) => atM > alongM)

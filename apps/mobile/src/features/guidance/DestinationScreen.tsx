@@ -11,7 +11,7 @@ import { useUnits } from '../../session/units';
 import { describeError } from '../../session/writes';
 import { Button } from '../../ui/Button';
 import { formatDistance } from '../../ui/format';
-import { NavigateIcon, NoLocationIcon, RouteIcon, ShieldIcon } from '../../ui/icons';
+import { NavigateIcon, RouteIcon, ShieldIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
@@ -19,6 +19,7 @@ import { Loading, StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
 import { WithMeet } from '../meets/WithMeet';
 import { LiveBar } from '../presence/LiveBar';
+import { LocationOff, useIsLocationOff } from '../presence/LocationOff';
 import { usePresence, usePresenceState } from '../presence/presence-context';
 import { WithRoute } from '../routes/WithRoute';
 import { GuidanceView } from './GuidanceView';
@@ -44,7 +45,8 @@ export function ToFirstStopScreen(): ReactNode {
 /** Plans once, from where I am as the screen opens. From inside a privacy zone it asks first. */
 function Planning({ title, place }: Destination): ReactNode {
   const presence = usePresence();
-  const { fix, signal, inZone, permission, droppedPin } = usePresenceState((state) => state);
+  const { fix, signal, inZone } = usePresenceState((state) => state);
+  const locationOff = useIsLocationOff();
   const [from, setFrom] = useState<LatLng>();
   const start = (): void => setFrom(fix && { lat: fix.lat, lng: fix.lng });
   if (!from && fix && signal === 'good' && !inZone) start();
@@ -58,6 +60,13 @@ function Planning({ title, place }: Destination): ReactNode {
   );
   if (data) return <Underway key={dataUpdatedAt} title={title} drive={data} />;
 
+  function tryAgain(): void {
+    // The car may have entered a zone since.
+    if (inZone) return setFrom(undefined);
+    start();
+    void refetch();
+  }
+
   const handOff = (
     <Button
       icon={NavigateIcon}
@@ -69,7 +78,7 @@ function Planning({ title, place }: Destination): ReactNode {
     <Screen title={title} onBack={goBack} footer={handOff}>
       {error ? (
         <StateMessage icon={RouteIcon} title="No way found" body={explain(error)}>
-          <Button label="Try again" onPress={() => (start(), void refetch())} />
+          <Button label="Try again" onPress={tryAgain} />
         </StateMessage>
       ) : !from && inZone ? (
         <StateMessage
@@ -79,12 +88,8 @@ function Planning({ title, place }: Destination): ReactNode {
         >
           <Button kind="primary" label="Plan from here" onPress={start} />
         </StateMessage>
-      ) : permission === 'denied' && !droppedPin ? (
-        <StateMessage
-          icon={NoLocationIcon}
-          title="Location is off"
-          body="Allow it in your settings, so that we can guide you."
-        />
+      ) : locationOff ? (
+        <LocationOff purpose="be guided" />
       ) : (
         <Loading />
       )}
@@ -107,7 +112,10 @@ function Underway({ title, drive }: { title: string; drive: Drive }): ReactNode 
     (guidance) => navigation.course.lengthM - Math.max(0, guidance?.alongM ?? 0),
   );
   return (
-    <GuidanceView navigation={navigation}>
+    <GuidanceView
+      navigation={navigation}
+      footer={<Button label={leftM > 0 ? 'Stop guidance' : 'Done'} onPress={goBack} />}
+    >
       <Row>
         <Text variant="heading" numberOfLines={1} style={{ flex: 1 }}>
           {title}
@@ -117,7 +125,6 @@ function Underway({ title, drive }: { title: string; drive: Drive }): ReactNode 
       <Row>
         <LiveBar />
       </Row>
-      <Button label={leftM > 0 ? 'Stop guidance' : 'Done'} onPress={goBack} />
     </GuidanceView>
   );
 }

@@ -13,10 +13,11 @@ import type { MapHandle, Marker } from '../../platform/map/types';
 import { useMapStyle } from '../../session/map-style';
 import { IconButton } from '../../ui/Button';
 import { BackIcon, LocateIcon } from '../../ui/icons';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, WhileDriving } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
-import { GUTTER, themedStyles } from '../../ui/theme';
+import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { usePinArt, type PinArt } from '../map/pin-art';
+import { LocationOff } from '../presence/LocationOff';
 import { usePresence } from '../presence/presence-context';
 import type { Navigation } from './navigation';
 import { TurnBanner } from './TurnBanner';
@@ -34,10 +35,14 @@ interface Props {
   actions?: ReactNode;
   /** The panel under the map. */
   children: ReactNode;
+  /** Stays in reach when the panel scrolls. */
+  footer: ReactNode;
 }
 
 /** A heading-up map with the next turn over it. It keeps the screen awake. */
-export function GuidanceView({ navigation, markersAt, actions, children }: Props): ReactNode {
+export function GuidanceView(props: Props): ReactNode {
+  const { navigation, markersAt, actions, children, footer } = props;
+  const wide = useIsWide();
   const [styles, insets, presence, art] = [
     useStyles(),
     useSafeAreaInsets(),
@@ -100,38 +105,53 @@ export function GuidanceView({ navigation, markersAt, actions, children }: Props
   }, [ready, following, height, navigation, presence, course]);
 
   return (
-    <View style={styles.screen}>
-      <View style={styles.map} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-        <MapView
-          ref={map}
-          styleUrl={useMapStyle().url}
-          initialCamera={{ ...course.placeAt(0), zoom: DRIVING_ZOOM }}
-          markers={markers}
-          path={course.path}
-          detour={detour}
-          insetBottom={4}
-          onViewportChange={() => setReady(true)}
-          onGesture={() => setFollowing(false)}
-        />
-        <Column gap={8} style={[styles.overlay, { top: insets.top + 10 }]}>
-          <TurnBanner navigation={navigation} />
-          <Row gap={8} style={styles.seeThrough}>
-            <IconButton label="Back" icon={BackIcon} onPress={goBack} />
-            <View style={styles.spacer} />
-            {!following && (
-              <IconButton label="Follow me" icon={LocateIcon} onPress={() => setFollowing(true)} />
-            )}
-            {actions}
-          </Row>
+    <WhileDriving value>
+      <View style={[styles.screen, wide && styles.sideBySide]}>
+        <View
+          style={styles.map}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          <MapView
+            ref={map}
+            styleUrl={useMapStyle().url}
+            initialCamera={{ ...course.placeAt(0), zoom: DRIVING_ZOOM }}
+            markers={markers}
+            path={course.path}
+            detour={detour}
+            insetBottom={4}
+            onViewportChange={() => setReady(true)}
+            onGesture={() => setFollowing(false)}
+          />
+          <Column gap={8} style={[styles.overlay, { top: insets.top + 10 }]}>
+            <TurnBanner navigation={navigation} />
+            <Row gap={8} style={styles.seeThrough}>
+              <IconButton label="Back" icon={BackIcon} onPress={goBack} />
+              <View style={styles.spacer} />
+              {!following && (
+                <IconButton
+                  label="Follow me"
+                  icon={LocateIcon}
+                  onPress={() => setFollowing(true)}
+                />
+              )}
+              {actions}
+            </Row>
+          </Column>
+        </View>
+        <Column
+          gap={10}
+          style={[wide ? styles.side : styles.panel, { paddingBottom: insets.bottom + 12 }]}
+        >
+          <ScrollView contentContainerStyle={styles.content}>
+            <LocationOff purpose="be guided" />
+            {children}
+          </ScrollView>
+          <Column gap={8} style={styles.footer}>
+            {footer}
+          </Column>
         </Column>
       </View>
-      <ScrollView
-        style={styles.panel}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
-      >
-        {children}
-      </ScrollView>
-    </View>
+    </WhileDriving>
   );
 }
 
@@ -149,9 +169,12 @@ function looksTheSame(a: Marker[], b: Marker[]): boolean {
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.surface },
   map: { flex: 1, overflow: 'hidden' },
-  overlay: { position: 'absolute', left: 10, right: 10, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', left: 10, right: 10, maxWidth: 520, pointerEvents: 'box-none' },
   seeThrough: { pointerEvents: 'box-none' },
   spacer: { flex: 1, pointerEvents: 'none' },
-  panel: { flexGrow: 0, maxHeight: '58%' },
-  content: { gap: 10, padding: GUTTER, paddingTop: 12 },
+  sideBySide: { flexDirection: 'row-reverse' },
+  panel: { maxHeight: '58%' },
+  side: { width: PANEL_WIDTH, paddingTop: GUTTER },
+  content: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 12 },
+  footer: { paddingHorizontal: GUTTER },
 }));

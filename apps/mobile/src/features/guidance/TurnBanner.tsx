@@ -8,6 +8,7 @@ import * as icons from '../../ui/icons';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
+import { useIsLocationOff } from '../presence/LocationOff';
 import { usePresenceState } from '../presence/presence-context';
 import type { Navigation } from './navigation';
 import { setMuted, useMuted } from './voice';
@@ -43,11 +44,10 @@ export function TurnBanner({ navigation }: { navigation: Navigation }): ReactNod
   const [styles, { onAccent }, units, muted] = [useStyles(), useTheme(), useUnits(), useMuted()];
   const guidance = useStore(navigation.guidance);
   const hasGps = usePresenceState(({ signal }) => signal === 'good');
-  const allowed = usePresenceState(({ permission }) => permission === 'granted');
 
-  const waiting = allowed
-    ? ['Finding you', 'Guidance starts with GPS']
-    : ['Location is off', 'Guidance needs it'];
+  const waiting = useIsLocationOff()
+    ? ['No position', 'Guidance needs your location']
+    : ['Finding you', 'Guidance starts with GPS'];
   const [headline, detail] = guidance ? wordStep(guidance, units) : waiting;
   const [Arrow, degrees] = guidance ? arrowOf(guidance) : [icons.NoLocationIcon, 0];
   const preface = guidance && (hasGps ? PREFACES[guidance.status] : 'No GPS');
@@ -90,5 +90,5 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.accent,
   },
   ink: { color: theme.onAccent },
-  speaker: { width: 56, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  speaker: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 }));

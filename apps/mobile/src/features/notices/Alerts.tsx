@@ -15,6 +15,7 @@ import { useRefreshOn } from '../../session/refresh';
 import { IconButton } from '../../ui/Button';
 import { CloseIcon } from '../../ui/icons';
 import { Card, Column } from '../../ui/layout';
+import { useIsGuiding } from '../../ui/navigation';
 import { GUTTER, PANEL_WIDTH, themedStyles } from '../../ui/theme';
 import { MEET_LISTS } from '../meets/reads';
 import { PingCard, useUnansweredPing } from '../pings/PingCard';
@@ -22,6 +23,7 @@ import { NoticeRow } from './NoticeRow';
 import { openNotice } from './open-notice';
 
 const SHOW_FOR_MS = 10 * SECOND;
+const BELOW_THE_TURN = 132;
 
 /** What changes a driver's plans. The rest only raises the inbox's count. */
 const URGENT: NoticeType[] = ['moved', 'rescheduled', 'announcement', 'cancelled', 'invitation'];
@@ -31,6 +33,8 @@ export function Alerts(): ReactNode {
   const [styles, { top }, path] = [useStyles(), useSafeAreaInsets(), usePathname()];
   const [notice, dismissNotice] = useUrgentNotice();
   const [ping, dismissPing] = useUnansweredPing();
+  // Nothing may cover the next turn. A ping stays until it is answered, so it waits for the drive's end.
+  const guiding = useIsGuiding();
   useRefreshOn(noticesChannel, ({ kind }) => [
     listNotices,
     countUnreadNotices,
@@ -39,8 +43,8 @@ export function Alerts(): ReactNode {
   ]);
 
   return (
-    <Column gap={8} style={[styles.stack, { top: top + 8 }]}>
-      {ping && path !== '/friends' && (
+    <Column gap={8} style={[styles.stack, { top: top + (guiding ? BELOW_THE_TURN : 8) }]}>
+      {ping && !guiding && path !== '/friends' && (
         <Card raised role="alert" style={styles.floating}>
           <PingCard ping={ping} onDismiss={dismissPing} />
         </Card>

@@ -25,7 +25,7 @@ export function ToFirstStop({ route: { id, stops } }: { route: Route }): ReactNo
         >
           <Button
             kind="primary"
-            label="Guide me here in the app"
+            label="Guide me in the app"
             onPress={() => (close(), router.push(`/guide/route/${id}`))}
           />
           <Button

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { preloadScreens } from '../../platform/screen-code';
 import { useOpenSocket } from '../../session/account';
+import { useIsGuiding } from '../../ui/navigation';
 import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { RideProvider } from '../cruise/ride-context';
 import { useFriendEvents } from '../friends/friend-events';
@@ -14,7 +15,9 @@ import { PresenceProvider } from '../presence/presence-context';
 import { useOfflineCopies } from './offline-copies';
 
 export function MemberApp(): ReactNode {
-  const [styles, wide] = [useStyles(), useIsWide()];
+  const [styles, wide, guiding] = [useStyles(), useIsWide(), useIsGuiding()];
+  // Guidance has a map of its own.
+  const besideMap = wide && !guiding;
   useOpenSocket();
   useOfflineCopies();
   useFriendEvents();
@@ -25,10 +28,10 @@ export function MemberApp(): ReactNode {
       <RideProvider>
         <LiveMapProvider>
           <View style={styles.window}>
-            <View style={wide ? styles.panel : styles.rest}>
+            <View style={besideMap ? styles.panel : styles.rest}>
               <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
             </View>
-            {wide && <MapScreen />}
+            {besideMap && <MapScreen />}
             <Alerts />
           </View>
         </LiveMapProvider>
