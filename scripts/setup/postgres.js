@@ -1,9 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { freePort } from './free-port.js';
 import { findOnPath, giveUp } from './run.js';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
@@ -51,12 +50,4 @@ function findPrograms() {
 function idsOf(user) {
   const read = (flag) => Number(execFileSync('id', [flag, user]));
   return { uid: read('-u'), gid: read('-g') };
-}
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }

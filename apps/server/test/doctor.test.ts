@@ -7,7 +7,7 @@ import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { runCommand } from './support/command.ts';
 import { freshStorage } from './support/database.ts';
-import { freePort } from './support/free-port.ts';
+import { freePort } from '../../../scripts/setup/free-port.js';
 import { startTestServer } from './support/server.ts';
 
 const recipients = [];

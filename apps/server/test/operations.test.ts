@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { HOUR } from '@car-meet-map/contract/time';
 import { getProfile } from '@car-meet-map/contract/users';
 import { eventually } from './support/expect.ts';
-import { freePort } from './support/free-port.ts';
+import { freePort } from '../../../scripts/setup/free-port.js';
 import { startTestServer } from './support/server.ts';
 import { connect } from './support/socket.ts';
 

@@ -6,9 +6,7 @@ import {
   type LatLng,
 } from '@car-meet-map/contract/geometry';
 import { sql, type RawBuilder } from 'kysely';
-import { searchWords } from '../geo/search-words.ts';
-
-const MAX_WORDS = 8;
+import { searchWords, typedWords } from '../geo/search-words.ts';
 
 /** A `point` of longitude and latitude. */
 type Spot = RawBuilder<unknown>;
@@ -40,9 +38,7 @@ export function wordsOf(text: string): string {
 
 /** Whether each typed word begins one of `words`. With nothing typed, nothing matches. */
 export function matchesTyped(words: RawBuilder<unknown>, typed: string): RawBuilder<boolean> {
-  const beginnings = searchWords(typed)
-    .slice(0, MAX_WORDS)
-    .map((word) => `'${word}':*`);
+  const beginnings = typedWords(typed).map((word) => `'${word}':*`);
   if (beginnings.length === 0) return sql`false`;
   return sql`word_vector(${words}) @@ ${beginnings.join(' & ')}::tsquery`;
 }

@@ -3,6 +3,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { BUNDLED } from '../geo/bundled.ts';
 import { installedRegions, regionsFolder } from '../geo/install.ts';
 import { atlasFile, routingFolder, type Region } from '../geo/region.ts';
+import { ENGINE_NEEDS } from '../geo/routing/build-graph.ts';
 import { reasonOf } from '../operator-error.ts';
 import { failed, note, ok, type Finding } from './finding.ts';
 
@@ -12,8 +13,7 @@ export async function checkRegions(dataDir: string): Promise<Finding> {
   try {
     await import('@valhallajs/valhallajs');
   } catch (error) {
-    const mend = 'Run the server on Linux, an Apple-silicon Mac, or Windows under WSL.';
-    return failed(`The routing engine does not load: ${reasonOf(error)}.`, mend);
+    return failed(`The routing engine does not load: ${reasonOf(error)}.`, ENGINE_NEEDS);
   }
   const root = regionsFolder(dataDir);
   let regions: Region[];

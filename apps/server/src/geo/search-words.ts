@@ -1,3 +1,5 @@
+const MAX_TYPED_WORDS = 8;
+
 /** Letters that are not a plain letter plus an accent. */
 const SPELLINGS: Record<string, string> = {
   ß: 'ss',
@@ -17,4 +19,9 @@ export function searchWords(text: string): string[] {
     .replace(/[\p{M}'’]/gu, '')
     .replace(/[ßøæœłđı]/g, (letter) => SPELLINGS[letter] ?? letter);
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** The words of a query that count. */
+export function typedWords(query: string): string[] {
+  return searchWords(query).slice(0, MAX_TYPED_WORDS);
 }

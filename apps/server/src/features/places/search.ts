@@ -2,10 +2,9 @@ import { metresBetween, type LatLng } from '@car-meet-map/contract/geometry';
 import type { Place } from '@car-meet-map/contract/places';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema.ts';
-import { searchWords } from '../../geo/search-words.ts';
+import { searchWords, typedWords } from '../../geo/search-words.ts';
 
 const RESULTS = 8;
-const MAX_WORDS = 8;
 
 /** The index measures in degrees, so extra rows are fetched and put in true order here. */
 const CANDIDATES = 80;
@@ -49,7 +48,7 @@ const labelWords = ({ label }: Found): string => searchWords(label).join(' ');
 const toPlace = ({ label, lat, lng }: Found): Place => ({ label, center: [lng, lat] });
 
 export async function findPlaces(db: Db, query: string, near: LatLng): Promise<Place[]> {
-  const words = searchWords(query).slice(0, MAX_WORDS);
+  const words = typedWords(query);
   if (words.length === 0) return [];
   const text = words.join(' ');
   const matching = (terms: string[]): RawBuilder<boolean> =>

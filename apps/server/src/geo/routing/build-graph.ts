@@ -9,6 +9,12 @@ import { valhallaConfig } from './config.ts';
 /** The builder reports no progress, but logs about this many lines. */
 const TYPICAL_LOG_LINES = 130;
 
+export const ENGINE_NEEDS =
+  'It needs an Apple-silicon Mac, or Linux (WSL too) with glibc and libbsd: apt-get install libbsd0';
+
+/** What the system's loader exits with when a library is missing. */
+const CANNOT_LOAD = 127;
+
 export async function buildGraph(
   osmFile: string,
   elevationFolder: string,
@@ -26,13 +32,20 @@ export async function buildGraph(
       onProgress(Math.min(0.99, log.push(line) / TYPICAL_LOG_LINES)),
     );
   }
-  const [code] = await once(builder, 'close').catch((cause: Error) => {
-    const needs = 'It runs on Linux, on Apple-silicon Macs, and on Windows under WSL.';
-    throw new OperatorError(`The routing engine cannot start: ${cause.message}. ${needs}`, {
-      cause,
-    });
+  const [code, signal] = await once(builder, 'close').catch((error: Error) => {
+    throw cannotStart(error.message);
   });
-  if (code !== 0)
-    throw new OperatorError(`The routing graph could not be built:\n${log.slice(-3).join('\n')}`);
+  const lastWords = log.slice(-3).join('\n');
+  if (code === CANNOT_LOAD) throw cannotStart(lastWords);
+  if (signal === 'SIGKILL') {
+    throw new OperatorError(
+      'Building the routing graph was killed, likely for lack of memory. Try a smaller extract.',
+    );
+  }
+  if (code !== 0) throw new OperatorError(`The routing graph could not be built:\n${lastWords}`);
   onProgress(1);
+}
+
+function cannotStart(reason: string): OperatorError {
+  return new OperatorError(`The routing engine cannot start: ${reason}\n${ENGINE_NEEDS}`);
 }

@@ -12,10 +12,6 @@ const CLIMB_NOISE_M = 5;
 export function joinLegs(legs: Leg[]): Plan {
   const metres = legs.reduce((sum, leg) => sum + leg.metres, 0);
   const heights = heightsAlong(legs, metres);
-  const sample = (_: unknown, index: number): number =>
-    Math.round(
-      10 * valueAt(heights ?? [], (index * ((heights?.length ?? 1) - 1)) / (ELEVATION_SAMPLES - 1)),
-    ) / 10;
   return {
     path: {
       type: 'LineString',
@@ -24,7 +20,7 @@ export function joinLegs(legs: Leg[]): Plan {
     },
     distance_m: Math.round(metres),
     duration_s: Math.round(legs.reduce((sum, leg) => sum + leg.seconds, 0)),
-    elevation_m: heights && Array.from({ length: ELEVATION_SAMPLES }, sample),
+    elevation_m: heights && chartOf(heights),
     climb_m: heights && climbOf(heights),
     turns: turnsAlong(legs),
   };
@@ -50,6 +46,13 @@ function heightsAlong(legs: Leg[], metres: number): number[] | null {
   if (heights.filter(Number.isFinite).length < MIN_KNOWN_SHARE * count) return null;
   bridgeGaps(heights);
   return heights;
+}
+
+function chartOf(heights: number[]): number[] {
+  return Array.from({ length: ELEVATION_SAMPLES }, (_, sample) => {
+    const index = (sample * (heights.length - 1)) / (ELEVATION_SAMPLES - 1);
+    return Math.round(10 * valueAt(heights, index)) / 10;
+  });
 }
 
 function climbOf(heights: number[]): number {
