@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { destination } from '@car-meet-map/contract/geometry';
 import * as meets from '@car-meet-map/contract/meets';
+import { sendReport } from '@car-meet-map/contract/reports';
 import { createRoute, getRoute } from '@car-meet-map/contract/routes';
 import { HOUR, MINUTE } from '@car-meet-map/contract/time';
 import ICAL from 'ical.js';
@@ -136,6 +137,25 @@ test('when a meet turns private, only those who answered keep it', async () => {
     watching.rsvps.map(({ event }) => event),
     ['GONE'],
   );
+});
+
+test('when a meet turns public, what was said in private stays with those who were in', async () => {
+  const meet = await create({ is_private: true });
+  const [guest, newcomer] = [await server.signUp(), await server.signUp()];
+  await guest.call(meets.joinMeet, { body: { code: meet.join_code } });
+  const secret = await comment(guest, meet, 'Park at my house');
+  await host.call(meets.updateMeet, about(meet, { is_private: false }));
+  await answer(newcomer, meet);
+  const open = await comment(guest, meet, 'All welcome');
+
+  const readBy = async (user) => idsOf(await user.call(meets.listComments, about(meet))).sort();
+  assert.deepEqual(await readBy(newcomer), [open.id]);
+  for (const user of [host, guest])
+    assert.deepEqual(await readBy(user), [secret.id, open.id].sort());
+  const params = { meetId: meet.id, commentId: secret.id };
+  await refused(newcomer.call(meets.deleteComment, { params }), 404);
+  const body = { kind: 'comment', target_id: secret.id, reason: 'spam' };
+  await refused(newcomer.call(sendReport, { body }), 404);
 });
 
 test('comments are live, paged, moderated, and hidden across a block', async () => {

@@ -2,20 +2,22 @@ import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import drivers from './migrations/001-drivers.ts';
 import routes from './migrations/002-routes.ts';
-import safety from './migrations/005-safety.ts';
 import meets from './migrations/003-meets.ts';
 import feed from './migrations/004-feed.ts';
+import safety from './migrations/005-safety.ts';
 import cruises from './migrations/006-cruises.ts';
+import privateComments from './migrations/007-private-comments.ts';
 import type { Db } from './schema.ts';
 
 /** A released migration is never edited: add another. */
 const SCRIPTS: Record<string, string> = {
   '001-drivers': drivers,
   '002-routes': routes,
-  '005-safety': safety,
   '003-meets': meets,
   '004-feed': feed,
+  '005-safety': safety,
   '006-cruises': cruises,
+  '007-private-comments': privateComments,
 };
 
 export const MIGRATIONS: readonly string[] = Object.keys(SCRIPTS).sort();

@@ -23,12 +23,22 @@ export function isWelcomeAtMeet(user: UserId): Rule {
 }
 
 /** Friendship grants nothing here. */
+function isAdmitted(user: UserId): Rule {
+  return sql`(meets.host_id is not distinct from ${user} or ${isListedIn('meet_access', user)})`;
+}
+
 export function canSeeMeet(viewer: UserId): Rule {
-  return sql`(${isWelcomeAtMeet(viewer)} and (
-    ${isPublicMeet}
-    or meets.host_id is not distinct from ${viewer}
-    or ${isListedIn('meet_access', viewer)}
-  ))`;
+  return sql`(${isWelcomeAtMeet(viewer)} and (${isPublicMeet} or ${isAdmitted(viewer)}))`;
+}
+
+/**
+ * Of the `comments` row in scope, with its author joined as `users`, for someone who can see its meet.
+ * What was said in private stays so when the host makes the meet public.
+ */
+export function canSeeComment(viewer: UserId): Rule {
+  return sql`(${canSeeDriver(viewer)} and (not comments.is_private or exists (
+    select from meets where meets.id = comments.meet_id and ${isAdmitted(viewer)}
+  )))`;
 }
 
 export function isGuest(user: UserId): Rule {

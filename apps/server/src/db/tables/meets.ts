@@ -49,6 +49,8 @@ export interface MeetTables {
     meet_id: string;
     author_id: string;
     body: string;
+    /** Written while the meet was private. */
+    is_private: Generated<boolean>;
     created_at: Date;
   };
 }

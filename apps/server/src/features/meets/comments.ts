@@ -11,7 +11,7 @@ import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
 import { userCard } from '../../db/user-card.ts';
-import { canSeeDriver } from '../../policy/drivers.ts';
+import { canSeeComment } from '../../policy/meets.ts';
 import type { Context } from '../context.ts';
 import { handle, type EndpointHandler } from '../feature.ts';
 import { notifyGently } from '../notices/notify.ts';
@@ -30,10 +30,10 @@ function commentsOn(
   return db
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.author_id')
-    .selectAll('comments')
+    .select(['comments.id', 'meet_id', 'author_id', 'body', 'comments.created_at'])
     .select(userCard().as('author'))
     .where('meet_id', '=', meetId)
-    .where(canSeeDriver(viewerId));
+    .where(canSeeComment(viewerId));
 }
 
 /** Asks nobody's leave. Returns whether there was such a comment. */
@@ -61,10 +61,10 @@ export function commentEndpoints(context: Context): EndpointHandler[] {
 
     handle(postComment, ({ caller: { userId }, params: { meetId }, body: { body }, write }) =>
       write(async (tx) => {
-        const { host_id } = stillOn(await lockMeet(context, tx, userId, meetId));
+        const { host_id, is_private } = stillOn(await lockMeet(context, tx, userId, meetId));
         const { id } = await tx.db
           .insertInto('comments')
-          .values({ meet_id: meetId, author_id: userId, body, created_at: clock.now() })
+          .values({ meet_id: meetId, author_id: userId, body, is_private, created_at: clock.now() })
           .returning('id')
           .executeTakeFirstOrThrow();
         const row = await commentsOn(tx.db, userId, meetId)

@@ -3,8 +3,8 @@ import type { ReportInput, ReportKind } from '@car-meet-map/contract/reports';
 import { DAY, HOUR } from '@car-meet-map/contract/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../../db/transaction.ts';
-import { canReportDriver, canSeeContactLine, canSeeDriver } from '../../policy/drivers.ts';
-import { canSeeMeet } from '../../policy/meets.ts';
+import { canReportDriver, canSeeContactLine } from '../../policy/drivers.ts';
+import { canSeeComment, canSeeMeet } from '../../policy/meets.ts';
 import { canSeeRoute } from '../../policy/routes.ts';
 import { fromNow } from '../../services/clock.ts';
 import type { Limit } from '../../services/limits.ts';
@@ -38,7 +38,7 @@ const TARGETS: Record<ReportKind, (reporter: string, id: string) => RawBuilder<T
   comment: (reporter, id) => sql`
     select author_id as owner_id, body as excerpt
     from comments join users on users.id = author_id join meets on meets.id = meet_id
-    where comments.id = ${id} and ${canSeeDriver(reporter)} and ${canSeeMeet(reporter)}`,
+    where comments.id = ${id} and ${canSeeComment(reporter)} and ${canSeeMeet(reporter)}`,
   route: (reporter, id) => sql`
     select author_id as owner_id, title as excerpt
     from routes join users on users.id = author_id
