@@ -72,6 +72,31 @@ test('a route that starts in a zone is saved only after a warning', async ({ ser
   await expect.poll(visibility).toBe('public');
 });
 
+test('at home, neither the map nor a search tells the server the address', async ({
+  server,
+  open,
+}) => {
+  const [user, home] = [await server.signUp(), { lat: 30.123456, lng: 40.654321 }];
+  const zone = await user.call(addZone, { body: { ...home, radius_m: 5000 } });
+  const phone = await open(user, { at: home, path: '/app/meets' });
+  const boxes = [];
+  phone.page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => boxes.push(...(JSON.parse(payload).bbox ?? []))),
+  );
+  await phone.page.goto('/app/');
+  await expect.poll(() => Math.round(boxes.at(-1))).toBe(30);
+  expect(boxes.filter((edge) => !Number.isInteger(edge * 128))).toEqual([]);
+
+  await phone.tab('Meets');
+  await phone.button('Create').click();
+  const searching = phone.page.waitForRequest(/geo\/search/);
+  await phone.field('Search a place, or tap the map').fill('car park');
+  const { searchParams } = new URL((await searching).url());
+  expect(['lat', 'lng'].map((name) => Number(searchParams.get(name)).toFixed(2))).toEqual(
+    [zone.lat, zone.lng].map((degrees) => degrees.toFixed(2)),
+  );
+});
+
 test('a meet at home sends no position until its warning is accepted', async ({ server, open }) => {
   const [user, home] = [await server.signUp(), { lat: 30.123456, lng: 40.654321 }];
   await user.call(addZone, { body: { ...home, radius_m: 200 } });

@@ -1,12 +1,7 @@
+import { snapOutwards, widen } from '@car-meet-map/client/map-box';
 import { glidePosition, Pins } from '@car-meet-map/client/pins';
 import type { LiveSocket } from '@car-meet-map/client/socket';
-import {
-  boxContains,
-  boxWidthDegrees,
-  normalizeBox,
-  type BBox,
-  type LatLng,
-} from '@car-meet-map/contract/geometry';
+import { boxContains, normalizeBox, type LatLng } from '@car-meet-map/contract/geometry';
 import { presenceChannel, unwatchBox, watchBox, type Pin } from '@car-meet-map/contract/presence';
 import type { VehicleType } from '@car-meet-map/contract/vehicles';
 import { Platform } from 'react-native';
@@ -22,6 +17,8 @@ const REGROUP_MS = 1000;
 
 /** Pins just beyond the edge are fetched too, so that they glide in. */
 const MARGIN = 0.15;
+/** Of the view's width: the box that is watched grows by no more than twice this on a side. */
+const GRID_SHARE = 1 / 32;
 
 export interface Choices {
   /** None means all. */
@@ -105,7 +102,9 @@ export class LiveMap {
 
   #watch(): void {
     const { viewport } = this.choices.getState();
-    if (viewport) this.#socket.send(watchBox, { bbox: [...widen(viewport.box)] });
+    if (!viewport) return;
+    const box = snapOutwards(widen(viewport.box, MARGIN), GRID_SHARE);
+    this.#socket.send(watchBox, { bbox: [...box] });
   }
 
   #redraw(regroupBy = Infinity): void {
@@ -165,7 +164,7 @@ export class LiveMap {
       ...others.map(({ lat, lng, user_id }) => ({ lat, lng, userId: user_id, count: 1 })),
       ...this.#pins.counts.filter(wanted),
     ];
-    const crowds = gatherCrowds(spots, widen(viewport.box), viewport.zoom);
+    const crowds = gatherCrowds(spots, widen(viewport.box, MARGIN), viewport.zoom);
     if (selected) crowds.push({ ...selected, count: 1, userIds: [selected.user_id] });
     this.#crowds = new Map(crowds.map((crowd) => [markerIdOf(crowd), crowd]));
 
@@ -178,15 +177,4 @@ export class LiveMap {
 /** A lone driver's marker has their user id. */
 function markerIdOf({ count, userIds: [first], lat, lng }: Crowd): string {
   return count === 1 && first ? first : `crowd ${first ?? `${lat},${lng}`}`;
-}
-
-function widen(box: BBox): BBox {
-  const [west, south, , north] = box;
-  const [width, height] = [boxWidthDegrees(box), north - south];
-  return normalizeBox([
-    west - width * MARGIN,
-    south - height * MARGIN,
-    west + width * (1 + MARGIN),
-    north + height * MARGIN,
-  ]);
 }

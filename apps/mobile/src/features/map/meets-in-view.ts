@@ -1,9 +1,5 @@
-import {
-  boxContains,
-  boxWidthDegrees,
-  normalizeBox,
-  type BBox,
-} from '@car-meet-map/contract/geometry';
+import { snapOutwards } from '@car-meet-map/client/map-box';
+import { boxContains, normalizeBox } from '@car-meet-map/contract/geometry';
 import { listMeetsInBox, type MeetSummary } from '@car-meet-map/contract/meets';
 import { MAX_PAGE_SIZE } from '@car-meet-map/contract/paging';
 import { SECOND } from '@car-meet-map/contract/time';
@@ -18,26 +14,11 @@ import { usePinArt } from './pin-art';
 const REFRESH_MS = 30 * SECOND;
 export const MEET_MARKER = 'meet ';
 
-/** A box on a grid that suits its size, so that panning a little asks for nothing new. */
-function snapOutwards(box: BBox): BBox {
-  const [west, south, , north] = box;
-  const width = boxWidthDegrees(box);
-  const step = 2 ** Math.ceil(Math.log2(Math.max(width, 0.01)));
-  const snap = (round: (steps: number) => number, degrees: number): number =>
-    round(degrees / step) * step;
-  return normalizeBox([
-    snap(Math.floor, west),
-    snap(Math.floor, south),
-    snap(Math.ceil, west + width),
-    snap(Math.ceil, north),
-  ]);
-}
-
 /** Those around the map's view that pass the type filter. One with no types is for everyone. */
 function useMeetsAround(enabled: boolean): MeetSummary[] {
   const viewport = useMapChoice((choices) => choices.viewport);
   const chosen = useMapChoice(({ types }) => types);
-  const [west, south, east, north] = snapOutwards(viewport?.box ?? [0, 0, 0, 0]);
+  const [west, south, east, north] = snapOutwards(viewport?.box ?? [0, 0, 0, 0], 1);
   const { data } = useRead(
     listMeetsInBox,
     { query: { west, south, east, north, limit: MAX_PAGE_SIZE } },

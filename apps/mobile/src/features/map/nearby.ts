@@ -1,6 +1,6 @@
 import { metresBetween, type LatLng } from '@car-meet-map/contract/geometry';
 import { NEARBY_M } from '@car-meet-map/contract/meets';
-import { zoneAround } from '@car-meet-map/contract/zones';
+import { zoneAround, type Zone } from '@car-meet-map/contract/zones';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useMe, useServerConfig } from '../../session/queries';
@@ -10,8 +10,12 @@ import { useMapChoice } from './live-map-context';
 /** Lists of what is nearby stay still until I am this far from where they were read. */
 const STILL_NEAR_M = 2000;
 
-/** A kilometre is close enough to search by, and says less about where I am. */
-export function roughly({ lat, lng }: LatLng): LatLng {
+/**
+ * A kilometre is close enough to search by, and says less about where I am. Inside a privacy zone,
+ * its centre stands in.
+ */
+export function roughly(place: LatLng, zones: Zone[]): LatLng {
+  const { lat, lng } = zoneAround(zones, place) ?? place;
   return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
 }
 
@@ -19,11 +23,8 @@ export function roughly({ lat, lng }: LatLng): LatLng {
 export function useNearMe(): LatLng {
   const { demo, map } = useServerConfig();
   const { zones } = useMe();
-  // Inside a privacy zone, its centre stands in for me.
-  const me = usePresenceState(
-    useShallow(({ fix }) => fix && roughly(zoneAround(zones, fix) ?? fix)),
-  );
-  const centre = useMapChoice(useShallow(({ viewport }) => roughly(viewport ?? map.home)));
+  const me = usePresenceState(useShallow(({ fix }) => fix && roughly(fix, zones)));
+  const centre = useMapChoice(useShallow(({ viewport }) => roughly(viewport ?? map.home, zones)));
   // The demo stays on its own city, wherever the visitor is.
   const current = me && !(demo && metresBetween(me, map.home) > NEARBY_M) ? me : centre;
 

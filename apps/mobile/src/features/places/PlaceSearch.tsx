@@ -3,7 +3,7 @@ import { fromPosition } from '@car-meet-map/contract/paths';
 import { searchPlaces } from '@car-meet-map/contract/places';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useRead } from '../../session/queries';
+import { useMe, useRead } from '../../session/queries';
 import { describeError } from '../../session/writes';
 import { PinIcon } from '../../ui/icons';
 import { Card, Column } from '../../ui/layout';
@@ -24,7 +24,7 @@ export function PlaceSearch({ label, near, onChoose }: Props): ReactNode {
   const { q } = search;
   const { data, error } = useRead(
     searchPlaces,
-    { query: { q, ...roughly(near) } },
+    { query: { q, ...roughly(near, useMe().zones) } },
     { enabled: q !== '', placeholderData: keepPreviousData },
   );
 
