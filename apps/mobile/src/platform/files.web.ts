@@ -13,3 +13,8 @@ export async function saveFile(
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** A browser hands files over without keeping a copy. */
+export function discardCopy(_uri: string): void {}
+
+export function forgetFiles(): void {}

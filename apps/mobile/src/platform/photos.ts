@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { discardCopy } from './files';
 
 /**
  * Lets the user choose a photo, and returns it as a JPEG no larger than `maxSide`: a camera's own
@@ -15,5 +16,6 @@ export async function pickPhoto(maxSide: number): Promise<Uint8Array<ArrayBuffer
   }
   const image = await editing.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true });
+  for (const { uri } of [picked, saved]) discardCopy(uri);
   return Uint8Array.from(atob(saved.base64 ?? ''), (character) => character.charCodeAt(0));
 }

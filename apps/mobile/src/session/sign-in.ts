@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { create } from 'zustand';
+import { forgetFiles } from '../platform/files';
 import { forgetMaps } from '../platform/map/saved-maps';
 import { readStored, store } from '../platform/storage';
 import { forgetSavedReads } from './saved-reads';
@@ -25,6 +26,7 @@ export async function forgetToken(token: string): Promise<void> {
   useToken.setState(null, true);
   // First, so that a reply that is still on its way is not saved.
   await store(TOKEN, null);
+  forgetFiles();
   await Promise.all([
     forgetSavedReads(),
     forgetMaps(),
