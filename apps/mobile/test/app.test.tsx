@@ -3,7 +3,7 @@ import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { codeFor, signUp, uniqueName } from './support/drivers';
 import { launchApp } from './support/phone';
 
@@ -89,6 +89,28 @@ test("another driver reaches Mapbox's layer, and leads to the phone's maps app",
   await phone.press('Close');
   await fireEvent.press(screen.getByRole('checkbox', { name: 'EV' }));
   await waitFor(() => expect(phone.markers()).toEqual([]));
+});
+
+test("Android's back button closes a driver's sheet, but only while the map is in front", async () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const back = () => act(() => [...listeners].reverse().some((listener) => listener()));
+  const other = await signUp({ visibility: 'everyone' }, 'EV');
+  const phone = await launchApp({ token: (await signUp()).token });
+  await phone.type('Drivers, meets, places', other.username);
+  await phone.press(new RegExp(other.username));
+  await screen.findByText('Not on this map');
+  await phone.press(new RegExp(`^(?!Block).*${other.username}`));
+  await screen.findByText('Garage');
+
+  await back();
+  await waitFor(() => expect(screen.queryByText('Garage')).toBeNull());
+  expect(screen.getByText('Not on this map')).toBeTruthy();
+  await back();
+  expect(screen.queryByText('Not on this map') === null).toBe(Platform.OS === 'android');
 });
 
 test('with location denied, the banner opens Settings and nothing is watched', async () => {

@@ -2,8 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { GUTTER, themedStyles } from './theme';
 
 const MAX_SHARE_OF_WINDOW = 0.62;
@@ -18,12 +18,6 @@ interface Props {
 export function Sheet({ label, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => back.remove();
-  }, [onClose]);
 
   return (
     <BottomSheet

@@ -3,6 +3,7 @@ import { getConfig } from '@car-meet-map/contract/config';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useBackButton } from '../../platform/back-button';
 import { WriteFailure } from '../../session/feedback';
 import { useRead } from '../../session/queries';
 import { keepToken } from '../../session/sign-in';
@@ -59,6 +60,7 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }): ReactNo
   const verifying = useWrite(verifyCode, { form, onDone: ({ token }) => keepToken(token) });
   const resending = useWrite(requestCode, { onDone: () => setResent(true) });
   const submit = submitter(form, (body) => verifying.send({ body }));
+  useBackButton(onBack);
   const localInbox = useRead(getConfig).data?.local_inbox;
 
   return (

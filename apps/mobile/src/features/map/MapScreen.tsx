@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useBackButton } from '../../platform/back-button';
 import { MapView } from '../../platform/map/MapView';
 import { useMapStyle } from '../../session/map-style';
 import { useServerConfig } from '../../session/queries';
@@ -54,6 +55,10 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
     liveMap.choices.setState({ selectedId: undefined, found: undefined });
     setList(undefined);
   }
+
+  // Not while another screen is in front, whose own way back comes first.
+  const closeTopmost = search.q ? search.clear : (selectedId || list) && closeSheets;
+  useBackButton((visible && closeTopmost) || undefined);
 
   function openMarker(id: string): void {
     if (id.startsWith(MEET_MARKER)) return router.push(`/m/${id.slice(MEET_MARKER.length)}`);
