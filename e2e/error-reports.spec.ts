@@ -1,6 +1,6 @@
 import { launchServer } from '../apps/server/test/support/launch.ts';
 import { startSentryMock } from '../apps/server/test/support/sentry.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect, near, test } from './support/fixtures.ts';
 import { openPhone } from './support/phone.ts';
 
 test("a crash is reported with the driver's id and nothing private", async ({ browser }) => {
@@ -32,6 +32,20 @@ test("a crash is reported with the driver's id and nothing private", async ({ br
   for (const secret of [/-118\.27/, /\b33\.77\b/, /\b481516\b/, token, email, 'K7QX2M']) {
     expect(sentry.received()).not.toMatch(secret);
   }
+});
+
+test('a crash takes the pin down, says so, and restarts', async ({ server, open }) => {
+  const user = await server.signUp('crasher', { visibility: 'everyone' });
+  const [phone, other] = [await open(user, { at: near(1, 1) }), await open(await server.signUp())];
+  await phone.button('Go live').click();
+  await expect.poll(other.pinIds).toContain(user.id);
+
+  await phone.page.route('**/me/vehicles*', (route) => route.fulfill({ json: {} }), { times: 1 });
+  await phone.button('Profile and garage').click();
+  await expect(phone.text('The app broke down')).toBeVisible();
+  await expect.poll(other.pinIds).not.toContain(user.id);
+  await phone.button('Restart').click();
+  await expect(phone.button('Go live')).toBeVisible();
 });
 
 test('without a DSN, none of Sentry is loaded', async ({ server, open }) => {

@@ -1,3 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '../features/shell/CrashScreen';
 export { RootLayout as default } from '../features/shell/RootLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };
