@@ -13,16 +13,24 @@ interface Props<E extends Endpoint> {
   closeLabel?: string;
   endpoint: E;
   input: Input<E>;
-  refreshes: Endpoint[];
+  refreshes?: Endpoint[];
+  /** After it has closed. */
+  onDone?(): unknown;
   onClose(): void;
+  /** What to offer first. */
+  children?: ReactNode;
 }
 
 /** Asks before a write that cannot be undone, and closes once it is done. */
 export function Confirm<E extends Endpoint>(props: Props<E>): ReactNode {
-  const { label, endpoint, input, refreshes, ...dialog } = props;
-  const { send, busy, failure } = useWrite(endpoint, { refreshes, onDone: dialog.onClose });
+  const { label, endpoint, input, refreshes, onDone, children, ...dialog } = props;
+  const { send, busy, failure } = useWrite(endpoint, {
+    refreshes,
+    onDone: () => (dialog.onClose(), onDone?.()),
+  });
   return (
     <Dialog {...dialog}>
+      {children}
       <WriteFailure failure={failure} />
       <Button kind="danger" label={label} busy={busy} onPress={() => send(input)} />
     </Dialog>

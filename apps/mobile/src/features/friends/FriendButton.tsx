@@ -17,7 +17,7 @@ export function FriendButton({ profile, kind }: { profile: Profile; kind?: 'prim
   if (relationship === 'request_sent') return <Button disabled label="Request pending" />;
   return (
     <>
-      <WriteFailure failure={asking.failure && { message: asking.failure.message }} />
+      <WriteFailure failure={asking.failure} />
       <Button
         kind={kind}
         icon={AddFriendIcon}

@@ -4,13 +4,13 @@ import { addZone, deleteZone, type Circle, type Zone } from '@car-meet-map/contr
 import { router, useLocalSearchParams } from 'expo-router';
 import type { LineString } from 'geojson';
 import { useMemo, useState, type ReactNode } from 'react';
+import { Confirm } from '../../session/Confirm';
 import { WriteFailure } from '../../session/feedback';
-import { useMe, useServerConfig } from '../../session/queries';
+import { useMe } from '../../session/queries';
 import { useUnits } from '../../session/units';
 import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
 import { ChipChoice } from '../../ui/ChipChoice';
-import { Dialog } from '../../ui/Dialog';
 import { formatDistance } from '../../ui/format';
 import { AlertIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
@@ -19,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { StateMessage } from '../../ui/StateMessage';
 import { Text } from '../../ui/Text';
+import { useNearMe } from '../map/nearby';
 import { PlaceSearch } from '../places/PlaceSearch';
 import { usePresence } from '../presence/presence-context';
 import { RouteMap } from '../routes/RouteMap';
@@ -49,7 +50,7 @@ export function ZoneScreen(): ReactNode {
 }
 
 function NewZone(): ReactNode {
-  const [units, presence, { map }] = [useUnits(), usePresence(), useServerConfig()];
+  const [units, presence, near] = [useUnits(), usePresence(), useNearMe()];
   const [place, setPlace] = useState<LatLng | undefined>(() => presence.state.getState().fix);
   const [radius_m, setRadius] = useState<number>(RADII[units][1]);
   const [refits, setRefits] = useState(0);
@@ -94,7 +95,7 @@ function NewZone(): ReactNode {
       </Introduction>
       <PlaceSearch
         label="Search for an address"
-        near={map.home}
+        near={near}
         onChoose={(found) => (setPlace(found), setRefits(refits + 1))}
       />
       <Section title="Hide me within at least">
@@ -112,7 +113,6 @@ function NewZone(): ReactNode {
 function SavedZone({ zone }: { zone: Zone }): ReactNode {
   const outline = useMemo(() => outlineOf(zone), [zone]);
   const [asking, setAsking] = useState(false);
-  const removing = useWrite(deleteZone, { refreshes: [getMe], onDone: goBack });
   return (
     <Screen
       onBack={goBack}
@@ -129,19 +129,16 @@ function SavedZone({ zone }: { zone: Zone }): ReactNode {
         purpose, so the places where your pin vanishes don't point at your door.
       </Introduction>
       {asking && (
-        <Dialog
+        <Confirm
           title="Remove this zone?"
           body="While you're live, your pin will show inside it again."
+          label="Remove"
+          endpoint={deleteZone}
+          input={{ params: { zoneId: zone.id } }}
+          refreshes={[getMe]}
+          onDone={goBack}
           onClose={() => setAsking(false)}
-        >
-          <WriteFailure failure={removing.failure} />
-          <Button
-            kind="danger"
-            label="Remove"
-            busy={removing.busy}
-            onPress={() => removing.send({ params: { zoneId: zone.id } })}
-          />
-        </Dialog>
+        />
       )}
     </Screen>
   );

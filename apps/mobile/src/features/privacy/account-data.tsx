@@ -2,11 +2,11 @@ import { deleteMe, exportMyData } from '@car-meet-map/contract/account-data';
 import { useState, type ReactNode } from 'react';
 import { saveFile } from '../../platform/files';
 import { useAccount } from '../../session/account';
+import { Confirm } from '../../session/Confirm';
 import { WriteFailure } from '../../session/feedback';
 import { useMe } from '../../session/queries';
 import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { DownloadIcon } from '../../ui/icons';
 
 export function DownloadDataButton(): ReactNode {
@@ -29,26 +29,23 @@ export function DownloadDataButton(): ReactNode {
 export function DeleteAccountButton(): ReactNode {
   const [asking, setAsking] = useState(false);
   const { username } = useMe();
-  const deleting = useWrite(deleteMe, { onDone: useAccount().forget });
+  const { forget } = useAccount();
   return (
     <>
       <Button kind="danger" label="Delete my account" onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog
+        <Confirm
           title={`Delete ${username}?`}
           body="Your profile, garage, photos, friends, routes, comments and last position are erased, and meets you host are cancelled. This can't be undone."
+          label="Delete for good"
           closeLabel="Keep my account"
+          endpoint={deleteMe}
+          input={{}}
+          onDone={forget}
           onClose={() => setAsking(false)}
         >
           <DownloadDataButton />
-          <WriteFailure failure={deleting.failure} />
-          <Button
-            kind="danger"
-            label="Delete for good"
-            busy={deleting.busy}
-            onPress={() => deleting.send({})}
-          />
-        </Dialog>
+        </Confirm>
       )}
     </>
   );

@@ -46,7 +46,7 @@ export function MyProfileScreen(): ReactNode {
 
   const footer = (
     <>
-      <WriteFailure failure={saving.failure && { message: saving.failure.message }} />
+      <WriteFailure failure={saving.failure} />
       <Button kind="primary" label="Save changes" busy={saving.busy} onPress={submit} />
     </>
   );

@@ -7,11 +7,11 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../session/account';
+import { Confirm } from '../../session/Confirm';
 import { Loaded, WriteFailure } from '../../session/feedback';
 import { useRead } from '../../session/queries';
 import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { CarIcon } from '../../ui/icons';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { goBack } from '../../ui/navigation';
@@ -82,12 +82,10 @@ function VehicleActions({
   const params = { vehicleId: vehicle.id };
   const promoting = useWrite(makeVehiclePrimary, { refreshes: GARAGE });
   // Leaves first: once the garage is read again, this screen has no vehicle to show.
-  const deleting = useWrite(deleteVehicle, {
-    onDone() {
-      onDeleted();
-      void queries.invalidateQueries();
-    },
-  });
+  function leave(): void {
+    onDeleted();
+    void queries.invalidateQueries();
+  }
   return (
     <>
       {!vehicle.is_primary && (
@@ -100,19 +98,15 @@ function VehicleActions({
       <WriteFailure failure={promoting.failure} />
       <Button kind="danger" label="Delete vehicle" onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog
+        <Confirm
           title={`Delete the ${nameOf(vehicle)}?`}
           body="Its build and photos go with it."
+          label="Delete"
+          endpoint={deleteVehicle}
+          input={{ params }}
+          onDone={leave}
           onClose={() => setAsking(false)}
-        >
-          <WriteFailure failure={deleting.failure} />
-          <Button
-            kind="danger"
-            label="Delete"
-            busy={deleting.busy}
-            onPress={() => deleting.send({ params })}
-          />
-        </Dialog>
+        />
       )}
     </>
   );

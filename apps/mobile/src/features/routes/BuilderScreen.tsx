@@ -24,10 +24,10 @@ import { useRead, useServerConfig } from '../../session/queries';
 import { describeError, useWrite } from '../../session/writes';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { ChipChoice } from '../../ui/ChipChoice';
 import { Field, submitter } from '../../ui/Field';
 import { AlertIcon, PinIcon, UndoIcon } from '../../ui/icons';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { goBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
@@ -196,20 +196,15 @@ function Builder({ route }: { route?: Route }): ReactNode {
           }}
         />
         <Field control={form.control} name="title" label="Title" limit={MAX_TITLE} />
-        <Row role="radiogroup" aria-label="Who can see it" gap={6}>
-          <Chip
-            role="radio"
-            label="Friends only"
-            selected={audience.value === 'friends'}
-            onPress={() => audience.onChange('friends')}
-          />
-          <Chip
-            role="radio"
-            label="Public"
-            selected={audience.value === 'public'}
-            onPress={() => audience.onChange('public')}
-          />
-        </Row>
+        <ChipChoice
+          label="Who can see it"
+          options={[
+            ['friends', 'Friends only'],
+            ['public', 'Public'],
+          ]}
+          value={audience.value}
+          onChange={audience.onChange}
+        />
       </Animated.ScrollView>
       {zoneWarning.dialog}
       <LeaveGuard

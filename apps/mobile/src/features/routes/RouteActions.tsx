@@ -3,15 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { saveFile } from '../../platform/files';
 import { removeMap } from '../../platform/map/saved-maps';
-import { shareLink } from '../../platform/share';
+import { Confirm } from '../../session/Confirm';
 import { WriteFailure } from '../../session/feedback';
-import { useServerConfig } from '../../session/queries';
+import { useShareLink } from '../../session/share-link';
 import { useWrite } from '../../session/writes';
 import { Button, IconButton } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { MoreIcon, ShareIcon } from '../../ui/icons';
 import { goBack } from '../../ui/navigation';
-import { Text } from '../../ui/Text';
 import { openReport } from '../safety/report';
 
 const fileNameOf = (title: string): string =>
@@ -23,16 +22,15 @@ const fileNameOf = (title: string): string =>
   }.gpx`;
 
 export function RouteActions({ route, mine }: { route: Route; mine: boolean }): ReactNode {
-  const [open, setOpen] = useState<'menu' | 'copied' | 'delete'>();
+  const [open, setOpen] = useState<'menu' | 'delete'>();
   const close = (): void => setOpen(undefined);
-  const link = `${useServerConfig().public_url}/r/${route.id}`;
+  const link = useShareLink(
+    `/r/${route.id}`,
+    route.visibility === 'friends' ? "Only the author's friends can open it." : undefined,
+  );
   const input = { params: { routeId: route.id } };
   const exporting = useWrite(exportGpx, {
     onDone: (bytes) => saveFile(fileNameOf(route.title), exportGpx.download, bytes).then(close),
-  });
-  const deleting = useWrite(deleteRoute, {
-    refreshes: [listRoutes],
-    onDone: () => (close(), goBack(), removeMap(route.id)),
   });
 
   function edit(): void {
@@ -42,24 +40,9 @@ export function RouteActions({ route, mine }: { route: Route; mine: boolean }): 
 
   return (
     <>
-      <IconButton
-        icon={ShareIcon}
-        label="Share this route"
-        onPress={() => void shareLink(link).then((copied) => copied && setOpen('copied'))}
-      />
+      <IconButton icon={ShareIcon} label="Share this route" onPress={link.share} />
       <IconButton icon={MoreIcon} label="More about this route" onPress={() => setOpen('menu')} />
-      {open === 'copied' && (
-        <Dialog
-          title="Link copied"
-          body={
-            route.visibility === 'friends' ? "Only the author's friends can open it." : undefined
-          }
-          closeLabel="Done"
-          onClose={close}
-        >
-          <Text selectable>{link}</Text>
-        </Dialog>
-      )}
+      {link.dialog}
       {open === 'menu' && (
         <Dialog title={route.title} onClose={close}>
           {mine && <Button label="Edit route" onPress={edit} />}
@@ -79,15 +62,16 @@ export function RouteActions({ route, mine }: { route: Route; mine: boolean }): 
         </Dialog>
       )}
       {open === 'delete' && (
-        <Dialog title="Delete this route?" body="Its ratings go with it." onClose={close}>
-          <WriteFailure failure={deleting.failure} />
-          <Button
-            kind="danger"
-            label="Delete"
-            busy={deleting.busy}
-            onPress={() => deleting.send(input)}
-          />
-        </Dialog>
+        <Confirm
+          title="Delete this route?"
+          body="Its ratings go with it."
+          label="Delete"
+          endpoint={deleteRoute}
+          input={input}
+          refreshes={[listRoutes]}
+          onDone={() => (goBack(), removeMap(route.id))}
+          onClose={close}
+        />
       )}
     </>
   );

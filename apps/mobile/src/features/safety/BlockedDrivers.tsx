@@ -1,11 +1,10 @@
 import { listBlocks, unblockDriver, type BlockedDriver } from '@car-meet-map/contract/blocks';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../session/account';
-import { Loaded, WriteFailure } from '../../session/feedback';
+import { Confirm } from '../../session/Confirm';
+import { Loaded } from '../../session/feedback';
 import { useReadAll } from '../../session/queries';
-import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { openReport } from './report';
@@ -48,21 +47,15 @@ export function BlockedDrivers(): ReactNode {
 
 function UnblockDialog({ driver, onClose }: { driver: BlockedDriver; onClose(): void }): ReactNode {
   const { queries } = useAccount();
-  const unblocking = useWrite(unblockDriver, {
-    onDone: () => queries.invalidateQueries().then(onClose),
-  });
   return (
-    <Dialog
+    <Confirm
       title={`Unblock ${driver.username}?`}
       body="They will see what any other driver sees of you. You won't become friends again."
+      label="Unblock"
+      endpoint={unblockDriver}
+      input={{ params: { userId: driver.id } }}
+      onDone={() => queries.invalidateQueries()}
       onClose={onClose}
-    >
-      <WriteFailure failure={unblocking.failure} />
-      <Button
-        label="Unblock"
-        busy={unblocking.busy}
-        onPress={() => unblocking.send({ params: { userId: driver.id } })}
-      />
-    </Dialog>
+    />
   );
 }

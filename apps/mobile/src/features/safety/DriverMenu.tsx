@@ -2,8 +2,7 @@ import { blockDriver } from '@car-meet-map/contract/blocks';
 import type { UserCard } from '@car-meet-map/contract/users';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../session/account';
-import { WriteFailure } from '../../session/feedback';
-import { useWrite } from '../../session/writes';
+import { Confirm } from '../../session/Confirm';
 import { Button, IconButton } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { BlockIcon, MoreIcon, ReportIcon } from '../../ui/icons';
@@ -20,14 +19,11 @@ export function DriverMenu({ driver: { id, username }, plain, onBlocked }: Props
   const [open, setOpen] = useState<'menu' | 'block'>();
   const close = (): void => setOpen(undefined);
   const { queries } = useAccount();
-  const blocking = useWrite(blockDriver, {
-    onDone() {
-      close();
-      onBlocked();
-      // Any list may hold something of theirs.
-      void queries.invalidateQueries();
-    },
-  });
+  function leave(): void {
+    onBlocked();
+    // Any list may hold something of theirs.
+    void queries.invalidateQueries();
+  }
   return (
     <>
       <IconButton
@@ -47,19 +43,15 @@ export function DriverMenu({ driver: { id, username }, plain, onBlocked }: Props
         </Dialog>
       )}
       {open === 'block' && (
-        <Dialog
+        <Confirm
           title={`Block ${username}?`}
           body="You won't see each other's pins, profiles, meets, routes or comments, and any friendship ends. They are not told."
+          label="Block"
+          endpoint={blockDriver}
+          input={{ params: { userId: id } }}
+          onDone={leave}
           onClose={close}
-        >
-          <WriteFailure failure={blocking.failure} />
-          <Button
-            kind="danger"
-            label="Block"
-            busy={blocking.busy}
-            onPress={() => blocking.send({ params: { userId: id } })}
-          />
-        </Dialog>
+        />
       )}
     </>
   );

@@ -59,14 +59,13 @@ function ReportForm(props: { kind: ReportKind; targetId: string; onSent(): void 
   const submit = submitter(form, (chosen) =>
     sending.send({ body: { ...chosen, kind, target_id: targetId } }),
   );
-  const { failure } = sending;
   return (
     <Screen
       title={`Report this ${kind}`}
       onBack={goBack}
       footer={
         <>
-          <WriteFailure failure={failure?.retry ? { ...failure, retry: submit } : failure} />
+          <WriteFailure failure={sending.failure} />
           <Button kind="primary" label="Send report" busy={sending.busy} onPress={submit} />
         </>
       }
