@@ -61,11 +61,12 @@ test('an unreachable server says so, and keeps the sign-in and what was typed', 
   server,
   open,
 }) => {
-  const [member, visitor] = [await open(await server.signUp()), await open()];
+  // The app must not have run yet, or it would open from its saved copy of the account.
+  const [member, visitor] = [await open(await server.signUp(), { path: '/healthz' }), await open()];
   for (const { page } of [member, visitor])
     await page.route(/\/(me|auth\/otp)$/, (route) => route.abort());
 
-  await member.page.reload();
+  await member.page.goto('/app/');
   await expect(member.text("Can't sign in right now")).toBeVisible();
   await member.page.unrouteAll();
   await expect(member.button('Go live')).toBeVisible();
