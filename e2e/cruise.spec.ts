@@ -1,7 +1,9 @@
 import { Course } from '@car-meet-map/client/guidance/course';
 import { getCruise, listCruises } from '@car-meet-map/contract/cruises';
 import { destination, metresBetween } from '@car-meet-map/contract/geometry';
-import { createRoute } from '@car-meet-map/contract/routes';
+import { createRoute, planRoute } from '@car-meet-map/contract/routes';
+import { addZone } from '@car-meet-map/contract/zones';
+import { join, newCruise, read } from '../apps/server/test/support/cruises.ts';
 import { hostMeet } from '../apps/server/test/support/meets.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -25,6 +27,15 @@ async function listenTo({ page }) {
     speechSynthesis.speak = ({ text }) => window.spoken.push(text);
   });
   return () => page.evaluate(() => window.spoken.join('\n'));
+}
+
+/** Fills with the path of each request that is not a plain read. */
+function writesOf({ page }) {
+  const paths = [];
+  page.on('request', (request) => {
+    if (request.method() !== 'GET') paths.push(new URL(request.url()).pathname);
+  });
+  return paths;
 }
 
 test('three strangers drive a route: one falls behind, one loses signal', async ({
@@ -182,4 +193,79 @@ test('a guest is guided to a meet, heading up, and joins its cruise with one tap
   await phone.button('Leave').click();
   await phone.button('Leave the cruise').click();
   await expect(phone.text('You are not in this cruise')).toBeVisible();
+});
+
+for (const [where, hide] of Object.entries({
+  'in a privacy zone': async ({ driver, finish, phone }) => {
+    await driver.call(addZone, { body: { ...finish, radius_m: 200 } });
+    await phone.page.reload();
+    await phone.button('Go live').click();
+    await expect(phone.text('In a privacy zone')).toBeVisible();
+  },
+  'while not live': async () => {},
+})) {
+  test(`arriving ${where} ends my sharing, and tells nobody where I am`, async ({
+    server,
+    open,
+  }) => {
+    const { leader, route, cruise } = await newCruise(server);
+    const [driver, course] = [await server.signUp(), new Course(route)];
+    await join(driver, cruise, true);
+    const { lat, lng } = course.placeAt(course.lengthM);
+    const at = course.placeAt(course.lengthM - 100);
+    const phone = await open(driver, { at, path: `/app/cruise/${cruise.id}` });
+    await hide({ driver, finish: { lat, lng }, phone });
+    await expect(phone.text(/^Finish in \d+ m/)).toBeVisible();
+    const writes = writesOf(phone);
+
+    await phone.driveTo({ lat, lng });
+    await expect(phone.page.getByTestId('turn')).toContainText('Arrived');
+    await expect.poll(async () => (await read(driver, cruise)).show_to_members).toBe(false);
+    expect(new Set(writes)).toEqual(new Set([`/cruises/${cruise.id}/sharing`]));
+    expect((await read(leader, cruise)).members.map(({ arrived }) => arrived)).toEqual([
+      false,
+      false,
+    ]);
+  });
+}
+
+test('from inside a privacy zone, a way is planned only on request', async ({ server, open }) => {
+  const { leader, route, cruise } = await newCruise(server);
+  const home = { lat: 57.6935, lng: 11.9715 };
+  await leader.call(addZone, { body: { ...home, radius_m: 200 } });
+  const phone = await open(leader, { at: home, path: '/app/routes' });
+  const writes = writesOf(phone);
+
+  await phone.page.goto(`/app/cruise/${cruise.id}`);
+  await expect(phone.page.getByTestId('turn')).toContainText('The route is to the north-west');
+  await phone.page.goto(`/app/guide/route/${route.id}`);
+  await expect(phone.text("You're in a privacy zone")).toBeVisible();
+  expect(writes).toEqual([]);
+  await phone.button('Plan from here').click();
+  await expect(phone.text(/km to go$/)).toBeVisible();
+  expect(writes).toEqual([planRoute.path]);
+});
+
+test('on a small phone, every control is 64 px and "Wait up" stays in reach', async ({
+  server,
+  open,
+}) => {
+  const { leader, cruise } = await newCruise(server);
+  const viewport = { width: 360, height: 640 };
+  const phone = await open(leader, { viewport, path: `/app/cruise/${cruise.id}` });
+  const tooSmall = () =>
+    phone.page
+      .getByRole('button')
+      .or(phone.page.getByRole('checkbox'))
+      .evaluateAll((controls) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 64)
+          .map(({ ariaLabel }) => ariaLabel),
+      );
+  await expect(phone.button('Try again')).toBeVisible();
+  await expect(phone.button('Wait up')).toBeInViewport({ ratio: 1 });
+  expect(await tooSmall()).toEqual([]);
+  await phone.button('Regroup').click();
+  await expect(phone.button(/^At the finish/)).toBeVisible();
+  expect(await tooSmall()).toEqual([]);
 });
