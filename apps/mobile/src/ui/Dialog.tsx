@@ -29,16 +29,18 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={[styles.scrim, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.dialog}
-            contentContainerStyle={styles.content}
-          >
-            <Text variant="heading">{title}</Text>
-            {body && <Text tone="quiet">{body}</Text>}
-            {children}
-            <Button kind="plain" label={closeLabel} onPress={onClose} />
-          </ScrollView>
+          <View style={styles.dialog}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              <Text variant="heading">{title}</Text>
+              {body && <Text tone="quiet">{body}</Text>}
+              {children}
+            </ScrollView>
+            <Button kind="plain" label={closeLabel} style={styles.close} onPress={onClose} />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -54,7 +56,8 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
     maxWidth: 440,
     borderRadius: 22,
@@ -62,5 +65,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.background,
   },
-  content: { gap: 12, padding: GUTTER, paddingTop: 20, paddingBottom: 8 },
+  scroller: { flexGrow: 0 },
+  content: { gap: 12, padding: GUTTER, paddingTop: 20, paddingBottom: 4 },
+  close: { marginHorizontal: GUTTER, marginVertical: 8 },
 }));

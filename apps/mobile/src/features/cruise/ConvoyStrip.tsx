@@ -67,5 +67,5 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.line,
   },
   car: { width: AVATAR, alignItems: 'center' },
-  caption: { width: 64, fontSize: 12, lineHeight: 15, textAlign: 'center' },
+  caption: { width: AVATAR + 6, fontSize: 12, lineHeight: 15, textAlign: 'center' },
 }));

@@ -12,10 +12,13 @@ import { useWrite } from '../../session/writes';
 import { Button } from '../../ui/Button';
 import { SignOutIcon, WaitIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
+import { LiveBar } from '../presence/LiveBar';
 import { CRUISES } from './reads';
 import { RegroupDialog } from './RegroupDialog';
 import type { Ride } from './ride';
+import { MyCruiseSharing } from './ShowMeChoice';
 
+/** What stays in reach under the panel: who sees me, and the drive's few actions. */
 export function CruiseButtons({ ride, cruise }: { ride: Ride; cruise: Cruise }): ReactNode {
   const { id: myId } = useMe();
   const waiting = useWrite(callWaitUp, { refreshes: CRUISES });
@@ -26,6 +29,11 @@ export function CruiseButtons({ ride, cruise }: { ride: Ride; cruise: Cruise }):
 
   return (
     <>
+      <Row>
+        <LiveBar inCruise={cruise.show_to_members}>
+          <MyCruiseSharing cruise={cruise} />
+        </LiveBar>
+      </Row>
       <WriteFailure failure={waiting.failure} />
       <Row gap={8}>
         <Button

@@ -7,14 +7,14 @@ import { formatDistance } from '../../ui/format';
 import { ChevronIcon } from '../../ui/icons';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { LiveBar } from '../presence/LiveBar';
+import { useIsWide, useTheme } from '../../ui/theme';
+import { LocationOff } from '../presence/LocationOff';
 import { usePresenceState } from '../presence/presence-context';
 import { useHasFinished } from './arrival';
 import { ConvoyStrip } from './ConvoyStrip';
 import type { Ride } from './ride';
 import { RideAlong } from './RideAlong';
-import { RollCallDialog } from './RollCallDialog';
+import { RollCallList } from './RollCallList';
 import { MyCruiseSharing } from './ShowMeChoice';
 import { Warnings } from './Warnings';
 import { describePlace } from './wording';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function CruisePanel({ ride, cruise }: Props): ReactNode {
-  const [{ id: myId }, { demo }] = [useMe(), useServerConfig()];
+  const [{ id: myId, visibility }, { demo }, wide] = [useMe(), useServerConfig(), useIsWide()];
   const roll = useStore(ride.roll);
   const live = usePresenceState(({ sharing }) => sharing === 'live');
   const arrived = useHasFinished(ride) || cruise.arrived;
@@ -37,6 +37,7 @@ export function CruisePanel({ ride, cruise }: Props): ReactNode {
 
   return (
     <>
+      {demo ? !arrived && <RideAlong ride={ride} /> : <LocationOff purpose="be guided" />}
       <Touchable label={`Roll call. ${place}`} onPress={() => setCalling(true)}>
         <Column gap={8}>
           <Row gap={6}>
@@ -50,14 +51,14 @@ export function CruisePanel({ ride, cruise }: Props): ReactNode {
         </Column>
       </Touchable>
       <Warnings roll={roll} cruise={cruise} />
-      {demo && !arrived && <RideAlong ride={ride} />}
-      {!live && !arrived && <MyCruiseSharing cruise={cruise} />}
-      <Row>
-        <LiveBar inCruise={cruise.show_to_members}>
-          <MyCruiseSharing cruise={cruise} />
-        </LiveBar>
-      </Row>
-      {calling && <RollCallDialog roll={roll} cruise={cruise} onClose={() => setCalling(false)} />}
+      {!live && !arrived && visibility !== 'everyone' && <MyCruiseSharing cruise={cruise} />}
+      {(wide || calling) && (
+        <RollCallList
+          roll={roll}
+          cruise={cruise}
+          onClose={calling ? () => setCalling(false) : undefined}
+        />
+      )}
     </>
   );
 }

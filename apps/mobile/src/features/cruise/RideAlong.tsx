@@ -8,6 +8,8 @@ import type { Ride } from './ride';
 
 const METRES_PER_SECOND = 13;
 const CATCHING_UP = 24;
+/** Further from the others than this, the pin is put among them at once. */
+const LEAP_M = 300;
 
 /** In the demo, drives my dropped pin along the route: amid the others, or alone from the start. */
 export function RideAlong({ ride }: { ride: Ride }): ReactNode {
@@ -17,17 +19,18 @@ export function RideAlong({ ride }: { ride: Ride }): ReactNode {
   useEffect(() => {
     if (!riding) return undefined;
     const { course } = ride.navigation;
-    let alongM: number | undefined;
+    let alongM = ride.navigation.guidance.getState()?.alongM ?? 0;
     function driveOn(): void {
       const others = ride.roll
         .getState()
         .cars.filter(({ id, status }) => id !== myId && status === 'on');
       const [first, second = first] = others.slice(Math.max(0, Math.floor(others.length / 2) - 1));
       const placeM = first && ((first.alongM ?? 0) + (second?.alongM ?? 0)) / 2;
-      if (alongM === undefined) alongM = placeM ?? ride.navigation.guidance.getState()?.alongM ?? 0;
-      else if (placeM === undefined) alongM += METRES_PER_SECOND;
+      if (placeM === undefined) alongM += METRES_PER_SECOND;
+      else if (Math.abs(placeM - alongM) > LEAP_M) alongM = placeM;
       else alongM += Math.max(0, Math.min(CATCHING_UP, (placeM - alongM) / 2));
-      presence.dropPin(course.placeAt(alongM));
+      // Behind a loop's start is its end.
+      presence.dropPin(course.placeAt(alongM < 0 ? alongM + course.lengthM : alongM));
     }
     driveOn();
     const timer = setInterval(driveOn, SECOND);

@@ -21,8 +21,8 @@ export function Warnings({ roll, cruise }: { roll: RollCall; cruise: Cruise }): 
 
   const split = describeSplit(roll, cruise, myId, (metres) => formatDistance(metres, units));
   const preface = answersForGroup(roll, cruise, myId) ? 'The group has split: ' : '';
-  const lines = [...(split ? [preface + split] : []), ...describeStrays(roll, cruise, myId)];
-  if (!waitUp && lines.length === 0) return null;
+  const strays = describeStrays(roll, cruise, myId).join(', and ');
+  if (!waitUp && !split && !strays) return null;
   return (
     <Column gap={4}>
       {waitUp && (
@@ -35,9 +35,8 @@ export function Warnings({ roll, cruise }: { roll: RollCall; cruise: Cruise }): 
           }
         />
       )}
-      {lines.map((text, index) => (
-        <Warning key={index} icon={AlertIcon} text={text} />
-      ))}
+      {split && <Warning icon={AlertIcon} text={preface + split} />}
+      {strays !== '' && <Text variant="small">{strays}</Text>}
     </Column>
   );
 }
@@ -47,7 +46,7 @@ function Warning({ icon: Icon, text }: { icon: Icon; text: string }): ReactNode 
   return (
     <Row gap={10}>
       <Icon color={color} size={20} />
-      <Text variant="strong" style={{ flex: 1, color }}>
+      <Text variant="strong" style={{ flex: 1, color, fontSize: 16, lineHeight: 20 }}>
         {text}
       </Text>
     </Row>

@@ -89,7 +89,14 @@ function Planning({ title, place }: Destination): ReactNode {
           <Button kind="primary" label="Plan from here" onPress={start} />
         </StateMessage>
       ) : locationOff ? (
-        <LocationOff purpose="be guided" />
+        <>
+          <LocationOff purpose="be guided" />
+          <StateMessage
+            icon={NavigateIcon}
+            title="Guidance needs your location"
+            body="Or let your maps app take you there."
+          />
+        </>
       ) : (
         <Loading />
       )}
@@ -116,6 +123,7 @@ function Underway({ title, drive }: { title: string; drive: Drive }): ReactNode 
       navigation={navigation}
       footer={<Button label={leftM > 0 ? 'Stop guidance' : 'Done'} onPress={goBack} />}
     >
+      <LocationOff purpose="be guided" />
       <Row>
         <Text variant="heading" numberOfLines={1} style={{ flex: 1 }}>
           {title}

@@ -17,15 +17,15 @@ import { Column, Row, WhileDriving } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { GUTTER, PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { usePinArt, type PinArt } from '../map/pin-art';
-import { LocationOff } from '../presence/LocationOff';
 import { usePresence } from '../presence/presence-context';
 import type { Navigation } from './navigation';
 import { TurnBanner } from './TurnBanner';
 
 const DRIVING_ZOOM = 15;
+const PANEL_CORNER = 20;
 const FRAME_MS = 80;
 /** Puts my car low on the map, so that most of it shows the road ahead. */
-const LOOK_AHEAD_SHARE = 0.4;
+const LOOK_AHEAD_SHARE = 0.36;
 
 interface Props {
   navigation: Navigation;
@@ -118,7 +118,7 @@ export function GuidanceView(props: Props): ReactNode {
             markers={markers}
             path={course.path}
             detour={detour}
-            insetBottom={4}
+            insetBottom={wide ? 4 : PANEL_CORNER + 4}
             onViewportChange={() => setReady(true)}
             onGesture={() => setFollowing(false)}
           />
@@ -140,12 +140,13 @@ export function GuidanceView(props: Props): ReactNode {
         </View>
         <Column
           gap={10}
-          style={[wide ? styles.side : styles.panel, { paddingBottom: insets.bottom + 12 }]}
+          style={[
+            wide ? styles.side : styles.panel,
+            { paddingBottom: insets.bottom + 12 },
+            wide && { paddingTop: insets.top + 10 },
+          ]}
         >
-          <ScrollView contentContainerStyle={styles.content}>
-            <LocationOff purpose="be guided" />
-            {children}
-          </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           <Column gap={8} style={styles.footer}>
             {footer}
           </Column>
@@ -173,8 +174,15 @@ const useStyles = themedStyles((theme) => ({
   seeThrough: { pointerEvents: 'box-none' },
   spacer: { flex: 1, pointerEvents: 'none' },
   sideBySide: { flexDirection: 'row-reverse' },
-  panel: { maxHeight: '58%' },
-  side: { width: PANEL_WIDTH, paddingTop: GUTTER },
-  content: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 12 },
+  panel: {
+    maxHeight: '60%',
+    marginTop: -PANEL_CORNER,
+    paddingTop: 4,
+    borderTopLeftRadius: PANEL_CORNER,
+    borderTopRightRadius: PANEL_CORNER,
+    backgroundColor: theme.surface,
+  },
+  side: { width: PANEL_WIDTH },
+  content: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 10 },
   footer: { paddingHorizontal: GUTTER },
 }));

@@ -46,7 +46,7 @@ export function TurnBanner({ navigation }: { navigation: Navigation }): ReactNod
   const hasGps = usePresenceState(({ signal }) => signal === 'good');
 
   const waiting = useIsLocationOff()
-    ? ['No position', 'Guidance needs your location']
+    ? ['No position', 'Guidance needs GPS']
     : ['Finding you', 'Guidance starts with GPS'];
   const [headline, detail] = guidance ? wordStep(guidance, units) : waiting;
   const [Arrow, degrees] = guidance ? arrowOf(guidance) : [icons.NoLocationIcon, 0];
@@ -88,6 +88,7 @@ const useStyles = themedStyles((theme) => ({
     paddingLeft: 18,
     borderRadius: 20,
     backgroundColor: theme.accent,
+    boxShadow: '0 4px 12px #0005',
   },
   ink: { color: theme.onAccent },
   speaker: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },

@@ -1,14 +1,14 @@
 import type { Visibility } from '@car-meet-map/contract/users';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSocketStatus } from '../../session/account';
 import { useMe } from '../../session/queries';
 import { Button } from '../../ui/Button';
 import { Dot } from '../../ui/Chip';
 import { Dialog } from '../../ui/Dialog';
-import { Column, Row, Touchable } from '../../ui/layout';
+import { Column, Row, Touchable, WhileDriving } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { themedStyles, TOUCH, useTheme } from '../../ui/theme';
+import { RADIUS, themedStyles, TOUCH, useTheme } from '../../ui/theme';
 import { useMyCruises } from '../cruise/reads';
 import { MyVisibility } from '../profile/VisibilityChoice';
 import { DurationChoice } from './DurationChoice';
@@ -81,12 +81,18 @@ export function LiveBar({ inCruise, onGoLive, children }: Props): ReactNode {
   const connected = useSocketStatus() === 'ready';
   const [choosing, setChoosing] = useState(false);
 
+  const driving = use(WhileDriving);
+  const button = driving ? undefined : styles.button;
+
   const live = state.sharing === 'live';
   const shown = live && connected && visibility !== 'hidden' && !state.inZone;
   const audience = visibility === 'friends' && (inCruise ?? inAnyCruise) ? 'cruise' : visibility;
   const [title, detail] = describe(state, audience, connected);
   return (
-    <Row gap={0} style={[styles.bar, shown && { borderColor: theme.live }]}>
+    <Row
+      gap={0}
+      style={[styles.bar, driving && styles.flush, shown && { borderColor: theme.live }]}
+    >
       <Touchable
         label={`${title}. ${detail}. Change who can see me`}
         onPress={() => setChoosing(true)}
@@ -101,18 +107,13 @@ export function LiveBar({ inCruise, onGoLive, children }: Props): ReactNode {
         </Column>
       </Touchable>
       {live ? (
-        <Button
-          compact
-          label="Go offline"
-          style={styles.button}
-          onPress={() => presence.goOffline()}
-        />
+        <Button compact label="Go offline" style={button} onPress={() => presence.goOffline()} />
       ) : (
         <Button
           compact
           kind="primary"
           label={state.sharing === 'off' ? 'Go live' : 'Resume'}
-          style={styles.button}
+          style={button}
           onPress={
             onGoLive ?? (() => void presence.locate().then((found) => found && presence.goLive()))
           }
@@ -138,6 +139,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.surface,
   },
+  flush: { padding: 0, borderRadius: RADIUS + 1 },
   status: {
     flex: 1,
     flexDirection: 'row',

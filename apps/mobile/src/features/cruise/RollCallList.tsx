@@ -18,15 +18,16 @@ import { describeCar, roleOf } from './wording';
 interface Props {
   roll: RollCall;
   cruise: Cruise;
-  onClose(): void;
+  /** Makes it a dialog. */
+  onClose?(): void;
 }
 
-export function RollCallDialog({ roll, cruise, onClose }: Props): ReactNode {
+export function RollCallList({ roll, cruise, onClose }: Props): ReactNode {
   const [{ id: myId }, units] = [useMe(), useUnits()];
   const [removing, setRemoving] = useState<CruiseMember>();
   const mine = roll.cars.find(({ id }) => id === myId);
   const unnamed = cruise.member_count - cruise.members.length;
-  const open = (path: string): void => (onClose(), router.push(path));
+  const open = (path: string): void => (onClose?.(), router.push(path));
 
   if (removing) {
     return (
@@ -41,8 +42,8 @@ export function RollCallDialog({ roll, cruise, onClose }: Props): ReactNode {
       />
     );
   }
-  return (
-    <Dialog title="Roll call" body={cruise.title} closeLabel="Done" onClose={onClose}>
+  const list = (
+    <>
       <Column gap={0} testID="roll">
         {roll.cars.map((car) => {
           const member = cruise.members.find(({ id }) => id === car.id);
@@ -84,6 +85,12 @@ export function RollCallDialog({ roll, cruise, onClose }: Props): ReactNode {
           onPress={() => open(`/r/${cruise.route_id}`)}
         />
       )}
+    </>
+  );
+  if (!onClose) return list;
+  return (
+    <Dialog title="Roll call" body={cruise.title} closeLabel="Done" onClose={onClose}>
+      {list}
     </Dialog>
   );
 }
