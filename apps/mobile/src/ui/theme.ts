@@ -1,5 +1,6 @@
 import type { VehicleType } from '@car-meet-map/contract/vehicles';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useColorScheme } from '../platform/color-scheme';
 
 export interface Theme {
   name: 'dark' | 'light';
