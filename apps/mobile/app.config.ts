@@ -54,7 +54,8 @@ const config: ExpoConfig = {
   // Set by the web build alone: a phone's links have no prefix.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
-    'expo-router',
+    // With a script per screen, Metro puts whatever two of them share into the one that sign-in loads.
+    ['expo-router', { asyncRoutes: false }],
     'expo-font',
     'expo-localization',
     '@rnmapbox/maps',

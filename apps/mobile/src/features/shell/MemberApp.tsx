@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
-import { preloadScreens } from '../../platform/screen-code';
 import { useOpenSocket } from '../../session/account';
 import { useIsGuiding } from '../../ui/navigation';
 import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
@@ -22,7 +21,6 @@ export function MemberApp(): ReactNode {
   useOfflineCopies();
   useFriendEvents();
   usePushes();
-  useEffect(preloadScreens, []);
   return (
     <PresenceProvider>
       <RideProvider>
