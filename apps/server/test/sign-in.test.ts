@@ -100,8 +100,11 @@ test('a token expires after 90 idle days, and use renews it', async () => {
 test('signing out ends one device, and signing out everywhere ends the rest', async () => {
   const phone = await server.signUp();
   const [tablet, laptop] = [await server.signIn(phone.email), await server.signIn(phone.email)];
+  // A server with the embedded database now remembers all three.
+  for (const device of [phone, tablet, laptop]) await device.call(getMe);
   await phone.call(signOut);
   await refused(phone.call(getMe), 401);
+  await laptop.call(getMe);
   await tablet.call(signOutEverywhere);
   await refused(laptop.call(getMe), 401);
 });

@@ -3,6 +3,8 @@ import { packSnapshot, SNAPSHOT_ORDER } from '../backup/hand-over.ts';
 import { openDatabase } from '../db/database.ts';
 import { refuseMixingDemoData } from '../db/purpose.ts';
 import { isUsedByServer } from '../db/servers.ts';
+import { rememberCallers } from '../features/accounts/known-callers.ts';
+import { findCaller } from '../features/accounts/sessions.ts';
 import type { Context } from '../features/context.ts';
 import { ORDERS, type OrderName } from '../features/moderation/orders.ts';
 import { closeServer, listen } from '../http/listener.ts';
@@ -90,6 +92,9 @@ export async function startServer(
   const app = await createHttpApp(context, {
     server,
     endpoints: features.flatMap(({ endpoints = [] }) => endpoints),
+    findCaller: settings.DATABASE_URL
+      ? (token) => findCaller(context, token)
+      : rememberCallers(context),
     webRoot: WEB_ROOT,
     trustedProxies: settings.TRUSTED_PROXIES,
     mapStyleUrls: [settings.MAP_STYLE_URL, settings.MAP_STYLE_URL_LIGHT],

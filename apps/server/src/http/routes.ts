@@ -6,7 +6,7 @@ import { MINUTE } from '@car-meet-map/contract/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AnySchema } from 'yup';
 import type { Transact } from '../db/transaction.ts';
-import { findCaller } from '../features/accounts/sessions.ts';
+import type { FindCaller } from '../features/accounts/sessions.ts';
 import type { Context } from '../features/context.ts';
 import type { Caller, Download, EndpointHandler } from '../features/feature.ts';
 import { respondOnce } from './idempotency.ts';
@@ -24,7 +24,12 @@ declare module 'fastify' {
   }
 }
 
-export function addRoutes(app: FastifyInstance, context: Context, all: EndpointHandler[]): void {
+export function addRoutes(
+  app: FastifyInstance,
+  context: Context,
+  all: EndpointHandler[],
+  findCaller: FindCaller,
+): void {
   app.decorateRequest('caller', null);
   app.decorateRequest('answering', null);
   const uploads = new UploadQueue();
@@ -45,7 +50,7 @@ export function addRoutes(app: FastifyInstance, context: Context, all: EndpointH
 
       // Before the body is read, so that a stranger cannot make us take an upload.
       async onRequest(request, reply) {
-        request.caller = await authenticate(context, endpoint, request);
+        request.caller = await authenticate(findCaller, endpoint, request);
         if (!request.caller || endpoint.method === 'GET') return;
         const use = await countWrite(request);
         if (!use.isAllowed && use.isExceeded) throw tooSoon('Too many changes at once.', use.ttl);
@@ -61,12 +66,12 @@ export function addRoutes(app: FastifyInstance, context: Context, all: EndpointH
 }
 
 async function authenticate(
-  context: Context,
+  findCaller: FindCaller,
   { access }: Endpoint,
   request: FastifyRequest,
 ): Promise<Caller | null> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const caller = token ? await findCaller(context, token) : null;
+  const caller = token ? await findCaller(token) : null;
   if (access !== 'public' && !caller) throw notSignedIn();
   if (access === 'member' && !caller?.isMember) {
     throw new ApiError(403, 'sign_up_incomplete', 'Choose a username first.');

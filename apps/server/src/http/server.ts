@@ -4,6 +4,7 @@ import { MINUTE } from '@car-meet-map/contract/time';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { FindCaller } from '../features/accounts/sessions.ts';
 import type { Context } from '../features/context.ts';
 import type { EndpointHandler } from '../features/feature.ts';
 import { sendError } from './errors.ts';
@@ -20,6 +21,7 @@ export interface HttpOptions extends OutsideHosts {
   /** Already listening. Its requests are handed over with `app.routing`. */
   server: Server;
   endpoints: EndpointHandler[];
+  findCaller: FindCaller;
   webRoot: string;
   /** Addresses or ranges of proxies whose X-Forwarded-For is believed. */
   trustedProxies?: string;
@@ -28,7 +30,7 @@ export interface HttpOptions extends OutsideHosts {
 
 export async function createHttpApp(
   context: Context,
-  { server, endpoints, webRoot, trustedProxies, onReply, ...outsideHosts }: HttpOptions,
+  { server, endpoints, findCaller, webRoot, trustedProxies, onReply, ...outsideHosts }: HttpOptions,
 ): Promise<FastifyInstance> {
   const app = Fastify({
     serverFactory: () => server,
@@ -64,7 +66,7 @@ export async function createHttpApp(
   });
 
   await serveOpenApi(app);
-  addRoutes(app, context, endpoints);
+  addRoutes(app, context, endpoints, findCaller);
   await serveWebApp(app, webRoot);
   await app.ready();
   return app;

@@ -10,7 +10,8 @@ import {
 } from '@car-meet-map/contract/socket';
 import { SECOND } from '@car-meet-map/contract/time';
 import type { WebSocket } from 'ws';
-import type { Caller, MessageHandler } from '../features/feature.ts';
+import type { FindCaller } from '../features/accounts/sessions.ts';
+import type { MessageHandler } from '../features/feature.ts';
 import type { Log } from '../services/log.ts';
 import { SocketConnection } from './connection.ts';
 
@@ -22,7 +23,7 @@ const MAX_WAITING_MESSAGES = 100;
 
 export interface PeerHost {
   log: Log;
-  findCaller(token: string): Promise<Caller | null>;
+  findCaller: FindCaller;
   findHandler(tag: MessageTag): MessageHandler | undefined;
   /** Returns false if the session ended while it was being looked up. */
   admit(connection: SocketConnection): boolean;

@@ -22,6 +22,8 @@ export async function startSession({ clock }: Context, tx: Tx, userId: string): 
   return token;
 }
 
+export type FindCaller = (token: string) => Promise<Caller | null>;
+
 export async function findCaller({ db, clock }: Context, token: string): Promise<Caller | null> {
   const session = await db
     .selectFrom('sessions')
