@@ -46,6 +46,36 @@ test('search matches word beginnings of drivers, meets and places, and places no
   );
 });
 
+test('search finds the exact name and a friend among hundreds of like names', async () => {
+  const strangers = Array.from({ length: 300 }, (_, index) => ({
+    email: `common${index}@example.com`,
+    username: `common_a${index}`,
+    created_at: new Date(),
+  }));
+  await server.db.insertInto('users').values(strangers).execute();
+  const [me, friend] = [await server.signUp(), await server.signUp('common_z')];
+  await befriend(me, friend);
+  await server.signUp('', { username: 'common' });
+
+  const { users } = await me.call(search, { query: { q: 'common' } });
+  const names = users.map(({ username }) => username);
+  assert.deepEqual([names.length, ...names.slice(0, 2)], [8, 'common', friend.username]);
+});
+
+test('search gives the nearest meets that I may see, however many private ones are nearer', async () => {
+  const [me, host] = [await server.signUp(), await server.signUp()];
+  const hostAt = (north, is_private) =>
+    hostMeet(server, host, { title: 'Quarry', ...LOT, lat: LOT.lat + north, is_private });
+  const [far, near] = [await hostAt(0.02, false), await hostAt(0.01, false)];
+  for (let count = 0; count < 8; count++) await hostAt(0, true);
+
+  const { meets } = await me.call(search, { query: { q: 'quarry', ...LOT } });
+  assert.deepEqual(
+    meets.map(({ id }) => id),
+    [near.id, far.id],
+  );
+});
+
 test('suggestions are friends of friends by mutual count, less anyone with a history', async () => {
   const names = ['me_', 'one', 'two', 'close', 'distant', 'asked', 'declined', 'former', 'blocked'];
   const [me, one, two, close, distant, asked, declined, former, blocked] = await Promise.all(

@@ -1,11 +1,11 @@
-/** SQL for the questions that several features ask: what is near, and what matches typed words. */
+/** SQL for the questions that several features ask: what is near, what matches, who is a friend. */
 import {
   boxAround,
   METRES_PER_DEGREE,
   type BBox,
   type LatLng,
 } from '@car-meet-map/contract/geometry';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { searchWords, typedWords } from '../geo/search-words.ts';
 
 /** A `point` of longitude and latitude. */
@@ -41,4 +41,16 @@ export function matchesTyped(words: RawBuilder<unknown>, typed: string): RawBuil
   const beginnings = typedWords(typed).map((word) => `'${word}':*`);
   if (beginnings.length === 0) return sql`false`;
   return sql`word_vector(${words}) @@ ${beginnings.join(' & ')}::tsquery`;
+}
+
+/**
+ * `in`, for ids that a small query finds. The planner takes an array to be short and looks each id up,
+ * where for `in` it may read the whole table, which then grows with every other city.
+ */
+export function isAmong(column: string, ids: Expression<unknown>): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(array(${ids}))`;
+}
+
+export function friendIdsOf(userId: string): RawBuilder<string> {
+  return sql`select friend_id from friends where user_id = ${userId}`;
 }

@@ -21,4 +21,9 @@ export default `
   create unique index on reports (target_id, reporter_id) where closed_at is null;
   create index on reports (reporter_id);
   create index on reports (owner_id);
+
+  -- Finds the replies that name a driver who is being deleted.
+  create function ids_in(reply text) returns text[] immutable parallel safe
+    return array(select (regexp_matches(reply, '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}', 'g'))[1]);
+  create index on idempotent_replies using gin (ids_in(reply));
 `;

@@ -35,7 +35,10 @@ export async function deleteAccount(context: Context, tx: Tx, userId: string): P
 
   await db.deleteFrom('sign_in_codes').where('email_hash', '=', digest(user.email)).execute();
   // Replies that are kept for other people's retries can hold this driver's name.
-  await db.deleteFrom('idempotent_replies').where('reply', 'like', `%${userId}%`).execute();
+  await db
+    .deleteFrom('idempotent_replies')
+    .where(sql<boolean>`ids_in(reply) @> array[${userId}]`)
+    .execute();
 
   const erasure = eraseFilesJob(context);
   tx.afterCommit(() => erasure.run({ userId }));

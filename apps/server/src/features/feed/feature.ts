@@ -4,8 +4,9 @@ import type { Page } from '@car-meet-map/contract/paging';
 import { DAY } from '@car-meet-map/contract/time';
 import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
-import { isWithin, matchesTyped } from '../../db/conditions.ts';
+import { friendIdsOf, isAmong, isWithin, matchesTyped } from '../../db/conditions.ts';
 import { byTime, fetchPage } from '../../db/paging.ts';
+import { rowOf } from '../../db/row-of.ts';
 import type { Db } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
 import { canSeeActivity } from '../../policy/notices.ts';
@@ -30,21 +31,18 @@ function feedOf(
     lat === undefined || lng === undefined
       ? sql`false`
       : isWithin(sql`routes.start`, { lat, lng }, NEARBY_M);
-  const concernsMe = sql<boolean>`activities.id in (
-    select id from activities where actor_id = ${userId}
-    union all
-    select id from activities join friends on friend_id = actor_id where user_id = ${userId}
-    union all
-    select activities.id from activities join routes on routes.id = route_id
-    where ${isPublicRoute} and ${isNear}
+  const people = sql`${friendIdsOf(userId)} union all select ${userId}`;
+  const routesNear = sql`select id from routes where ${isPublicRoute} and ${isNear}`;
+  const concernsMe = sql<boolean>`(
+    ${isAmong('actor_id', people)} or ${isAmong('activities.route_id', routesNear)}
   )`;
   const words = sql`concat_ws(' ', username_words(username), meets.words, routes.words)`;
 
   const items = db
     .selectFrom('activities')
     .innerJoin('users', 'users.id', 'activities.actor_id')
-    .leftJoin('meets', 'meets.id', 'activities.meet_id')
-    .leftJoin('routes', 'routes.id', 'activities.route_id')
+    .leftJoinLateral(rowOf('meets', 'activities.meet_id'), (join) => join.onTrue())
+    .leftJoinLateral(rowOf('routes', 'activities.route_id'), (join) => join.onTrue())
     .select(['activities.id', 'kind', 'actor_id', 'activities.created_at', userCard().as('actor')])
     .select([
       sql<string>`coalesce(meets.id, routes.id, actor_id)`.as('ref_id'),

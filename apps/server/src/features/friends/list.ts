@@ -1,6 +1,7 @@
 import type { Friend } from '@car-meet-map/contract/friends';
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import { sql } from 'kysely';
+import { friendIdsOf, isAmong } from '../../db/conditions.ts';
 import { fetchPage } from '../../db/paging.ts';
 import { cardColumn } from '../../db/user-card.ts';
 import { canSeeDriver, canSeeWhereabouts } from '../../policy/drivers.ts';
@@ -17,8 +18,7 @@ export async function friendsOf(
   page: PageQuery,
 ): Promise<Page<Sendable<Friend>>> {
   const friends = db
-    .selectFrom('friends')
-    .innerJoin('users', 'users.id', 'friends.friend_id')
+    .selectFrom('users')
     .leftJoin('presence', (join) =>
       join.onRef('presence.user_id', '=', 'users.id').on(canSeeWhereabouts(viewerId)),
     )
@@ -29,7 +29,7 @@ export async function friendsOf(
         select from ping_mutes where ping_mutes.user_id = ${viewerId} and muted_id = users.id
       )`.as('muted'),
     )
-    .where('friends.user_id', '=', viewerId)
+    .where(isAmong('users.id', friendIdsOf(viewerId)))
     .where(canSeeDriver(viewerId));
   const { items, next } = await fetchPage(friends, page, {
     keys: [['username', 'text']],

@@ -1,6 +1,7 @@
 import type { Suggestion } from '@car-meet-map/contract/friends';
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import { sql } from 'kysely';
+import { friendIdsOf, isAmong } from '../../db/conditions.ts';
 import { fetchPage } from '../../db/paging.ts';
 import type { Db } from '../../db/schema.ts';
 import { cardColumn, flattenCard } from '../../db/user-card.ts';
@@ -12,10 +13,9 @@ export async function suggestionsFor(
   page: PageQuery,
 ): Promise<Page<Suggestion>> {
   const friendsOfFriends = db
-    .selectFrom('friends as mine')
-    .innerJoin('friends as theirs', 'theirs.user_id', 'mine.friend_id')
+    .selectFrom('friends as theirs')
     .select(['theirs.friend_id', db.fn.countAll<number>().as('mutual_count')])
-    .where('mine.user_id', '=', userId)
+    .where(isAmong('theirs.user_id', friendIdsOf(userId)))
     .groupBy('theirs.friend_id');
   const suggestions = db
     .selectFrom(friendsOfFriends.as('circle'))

@@ -11,20 +11,23 @@ import {
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import { DAY } from '@car-meet-map/contract/time';
 import { sql } from 'kysely';
-import { isInBox, isWithin } from '../../db/conditions.ts';
+import { isAmong, isInBox, isWithin } from '../../db/conditions.ts';
 import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Rule } from '../../policy/drivers.ts';
 import type { Context } from '../context.ts';
 import { handle, type Caller, type EndpointHandler } from '../feature.ts';
-import { isOnAt, meetSpot, meetsSeenBy, type SummaryRow } from './read.ts';
+import { isOnAt, meetSpot, meetsSeenBy, wasOnAtLastSweep, type SummaryRow } from './read.ts';
 
 const ON_THE_MAP_AHEAD_MS = 7 * DAY;
 
 const startsBy = (now: Date, aheadMs: number): Rule =>
   sql`starts_at <= ${new Date(+now + aheadMs)}`;
 
-const isOnNear = (centre: LatLng, now: Date): Rule =>
-  sql`${isOnAt(now)} and ${isWithin(meetSpot, centre, NEARBY_M)}`;
+/** By place first. By time, which is the order of the page, would go through every other city. */
+function isOnNear(centre: LatLng, now: Date): Rule {
+  const near = sql`select id from meets where ${wasOnAtLastSweep} and ${isWithin(meetSpot, centre, NEARBY_M)}`;
+  return sql`${isAmong('meets.id', near)} and ${isOnAt(now)}`;
+}
 
 export function meetListEndpoints({ db, clock }: Context): EndpointHandler[] {
   function list(

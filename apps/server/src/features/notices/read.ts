@@ -1,6 +1,7 @@
 import type { NoticeType } from '@car-meet-map/contract/notices';
 import type { UserCard } from '@car-meet-map/contract/users';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { rowOf } from '../../db/row-of.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
 import { mayReceiveNotice } from '../../policy/notices.ts';
@@ -25,7 +26,7 @@ export interface NoticeFacts {
 export function receivableNotices(db: Db): SelectQueryBuilder<Schema, 'notices', NoticeFacts> {
   const notices = db
     .selectFrom('notices')
-    .leftJoin('meets', 'meets.id', 'notices.meet_id')
+    .leftJoinLateral(rowOf('meets', 'notices.meet_id'), (join) => join.onTrue())
     .select(['notices.id', 'notices.type', 'count', 'read', 'notices.created_at'])
     .select([
       sql`(select ${userCard()} from users where users.id = notices.actor_id)`.as('actor'),

@@ -10,6 +10,7 @@ import {
 } from '@car-meet-map/contract/pings';
 import { DAY, MINUTE } from '@car-meet-map/contract/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { friendIdsOf, isAmong } from '../../db/conditions.ts';
 import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
@@ -69,16 +70,15 @@ export function pingsFeature(context: Context): Feature {
             .values({ sender_id: userId, message: message || null, created_at: clock.now() })
             .returning('id')
             .executeTakeFirstOrThrow();
-          const crew = sql`(select friend_id from friends where user_id = ${userId})`;
+          const crew = sql`(${friendIdsOf(userId)})`;
           await notify(context, tx, crew, { type: 'ping', actor_id: userId, ping_id: id });
           return readPing(tx.db, userId, id);
         }),
       ),
 
       handle(listPings, ({ caller: { userId }, query }) => {
-        const pings = currentPings(context.db, userId).where(sql<boolean>`sender_id in (
-          select friend_id from friends where user_id = ${userId} union all select ${userId}
-        )`);
+        const senders = sql`${friendIdsOf(userId)} union all select ${userId}`;
+        const pings = currentPings(context.db, userId).where(isAmong('sender_id', senders));
         return fetchPage(pings, query, byTime('pings', 'desc'));
       }),
 

@@ -2,6 +2,7 @@ import { notFound } from '@car-meet-map/contract/errors';
 import type { Page, PageQuery } from '@car-meet-map/contract/paging';
 import type { Route, RouteScope, RouteSummary } from '@car-meet-map/contract/routes';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { friendIdsOf, isAmong } from '../../db/conditions.ts';
 import { byTime, fetchPage } from '../../db/paging.ts';
 import type { Db, Schema } from '../../db/schema.ts';
 import { userCard } from '../../db/user-card.ts';
@@ -55,7 +56,7 @@ export function routesIn(
 ): Promise<Page<Sendable<RouteSummary>>> {
   const scopes: Record<RouteScope, Rule> = {
     community: isPublicRoute,
-    friends: sql`author_id in (select friend_id from friends where user_id = ${viewerId})`,
+    friends: isAmong('author_id', friendIdsOf(viewerId)),
     mine: sql`author_id = ${viewerId}`,
   };
   return fetchPage(
