@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
+import { checkPublicAddress } from '../src/doctor/public-address.ts';
 import { runCommand } from './support/command.ts';
 import { freshStorage } from './support/database.ts';
 import { freePort } from '../../../scripts/setup/free-port.js';
@@ -74,4 +75,15 @@ test('a proxy that drops WebSocket upgrades is noticed', async () => {
   });
   assert.match(report, /^ok +Database: .*Postgres \d+/m);
   assert.match(report, /^failed Public address: .*\n.*pass WebSocket upgrades/m);
+});
+
+test('a proxy with no server behind it, or with another site, is told apart', async () => {
+  let status: number;
+  await using proxy = createServer((_, response) => response.writeHead(status).end('<html>'));
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const check = () => checkPublicAddress(`http://127.0.0.1:${proxy.address().port}`, undefined);
+  status = 502;
+  assert.match((await check()).says, /the answer is 502/);
+  status = 200;
+  assert.match((await check()).says, /another site does/);
 });

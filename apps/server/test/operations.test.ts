@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { createConnection } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { importGpx, MAX_GPX_BYTES } from '@car-meet-map/contract/routes';
 import { HOUR } from '@car-meet-map/contract/time';
 import { getProfile } from '@car-meet-map/contract/users';
 import { eventually } from './support/expect.ts';
@@ -72,4 +76,17 @@ test('the local inbox keeps mail for an hour', async () => {
   for (const name of [old, recent]) await writeFile(join(inbox, name), '');
   await plain.sweep();
   assert.deepEqual(await readdir(inbox), [recent]);
+});
+
+test('a proxy that sends a whole oversized body before it reads still gets the 413', async () => {
+  const { token } = await plain.signUp();
+  const body = Buffer.alloc(3 * MAX_GPX_BYTES);
+  await using socket = createConnection(Number(new URL(plain.url).port), '127.0.0.1').pause();
+  socket.write(
+    `POST ${importGpx.path} HTTP/1.1\r\nhost: club\r\nauthorization: Bearer ${token}\r\n` +
+      `content-length: ${body.length}\r\n\r\n`,
+  );
+  await promisify(socket.write).call(socket, body);
+  const [reply] = await once(socket.resume(), 'data');
+  assert.match(String(reply), /^HTTP\/1.1 413 /);
 });

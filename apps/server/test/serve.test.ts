@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { parseEnv } from 'node:util';
 import { Api } from '@car-meet-map/client/api';
 import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
 import { getMe } from '@car-meet-map/contract/users';
-import { isOpenToOthers, readSettings } from '../src/cli/settings.ts';
+import { isOpenToOthers, readSettings, SETTING_NAMES } from '../src/cli/settings.ts';
+import { shipped } from '../src/shipped.ts';
 import { runCommand } from './support/command.ts';
 import { freshStorage } from './support/database.ts';
 
@@ -77,3 +79,26 @@ test('a mistyped command or a missing file is named, and nothing starts', async 
     assert.match(command.output(), cause);
   }
 });
+
+test('the manual has every setting, and the example file is valid', async () => {
+  const manual = await readFile(shipped('docs/running.md'), 'utf8');
+  assert.deepEqual(
+    SETTING_NAMES.filter((name) => !manual.includes(`\`${name}\``)),
+    [],
+  );
+  const example = parseEnv(await readFile(shipped('deploy/example.env'), 'utf8'));
+  assert.equal(readSettings(example).PUBLIC_URL, 'https://meet.example.com');
+});
+
+test(
+  'a second server on one Postgres database, without NATS, is warned of the first',
+  { skip: !env.DATABASE_URL },
+  async () => {
+    const first = runCommand(['serve'], env);
+    await first.ready();
+    const second = runCommand(['serve'], { ...env, DATA_DIR: join(env.DATA_DIR, 'elsewhere') });
+    await second.ready();
+    assert.match(second.output(), /another server seems to use this database/);
+    await Promise.all([first.stop(), second.stop()]);
+  },
+);

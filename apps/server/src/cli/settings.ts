@@ -92,9 +92,11 @@ const schema = object({
 
 export type Settings = InferType<typeof schema>;
 
+export const SETTING_NAMES = Object.keys(schema.fields);
+
 /** Reports every faulty setting at once. An empty value counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const given = Object.keys(schema.fields).map((name) => [name, env[name]?.trim() || undefined]);
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   try {
     return schema.validateSync(Object.fromEntries(given), { abortEarly: false });
   } catch (cause) {

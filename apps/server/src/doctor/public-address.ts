@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import { Api } from '@car-meet-map/client/api';
-import { getConfig } from '@car-meet-map/contract/config';
+import { getConfig, type ServerConfig } from '@car-meet-map/contract/config';
 import { SOCKET_PATH } from '@car-meet-map/contract/socket';
 import { SECOND } from '@car-meet-map/contract/time';
 import { WebSocket } from 'ws';
@@ -21,8 +20,7 @@ export async function checkPublicAddress(
   const { origin, protocol } = new URL(publicUrl);
   let claimed: string;
   try {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    claimed = (await new Api({ baseUrl: origin }).call(getConfig, { signal })).public_url;
+    claimed = await addressClaimedAt(origin);
   } catch (error) {
     const mend = 'Start the server, then check the DNS record, the certificate and the proxy.';
     return failed(`No Car Meet Map server answers at ${origin}: ${reasonOf(error)}.`, mend);
@@ -48,4 +46,11 @@ export async function checkPublicAddress(
     return note(`${origin} answers, but all drivers share the proxy's rate limits.`, mend);
   }
   return ok(`${origin} answers, and so does its socket.`);
+}
+
+async function addressClaimedAt(origin: string): Promise<string> {
+  const reply = await fetch(origin + getConfig.path, { signal: AbortSignal.timeout(PATIENCE_MS) });
+  const config = (await reply.json().catch(() => null)) as Partial<ServerConfig> | null;
+  if (config?.public_url) return config.public_url;
+  throw new Error(reply.ok ? 'another site does' : `the answer is ${reply.status}`);
 }

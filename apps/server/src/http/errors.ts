@@ -3,6 +3,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseOutage } from '../db/outage.ts';
 import type { Log } from '../services/log.ts';
 
+/** A refused body up to this size is read to its end, and thrown away. */
+const MAX_DISCARDED_BYTES = 64 * 1024 * 1024;
+
 export function sendError(
   log: Log,
   error: unknown,
@@ -14,6 +17,10 @@ export function sendError(
     // The route's pattern, because the URL itself may hold a position.
     const route = `${request.method} ${request.routeOptions.url}`;
     log.error({ err: error, route, userId: request.caller?.userId }, 'a request failed');
+  }
+  // Fastify would hang up on the sender, and a proxy that is still sending would report a 502.
+  if (refusal.status === 413 && Number(request.headers['content-length']) <= MAX_DISCARDED_BYTES) {
+    reply.removeHeader('connection');
   }
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   void reply.code(refusal.status).type('application/json').send(refusal.toBody());

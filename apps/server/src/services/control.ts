@@ -11,6 +11,7 @@ import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { tryLock } from 'fs-native-extensions';
+import { isDatabaseOutage } from '../db/outage.ts';
 import { OperatorError } from '../operator-error.ts';
 import type { Log } from './log.ts';
 import { digest, randomSecret } from './secrets.ts';
@@ -46,6 +47,7 @@ export async function acceptOrders(
       return work ? [200, await work] : [400, 'Restart the server: it is another version.'];
     } catch (err) {
       if (err instanceof OperatorError) return [400, err.message];
+      if (isDatabaseOutage(err)) return [503, "The server can't reach its database."];
       log.error({ err }, "an operator's command failed");
       return [500, "The command failed and changed nothing. The server's log says why."];
     }

@@ -1,5 +1,5 @@
 import { scrub } from '@car-meet-map/contract/scrub';
-import { SECOND } from '@car-meet-map/contract/time';
+import { MINUTE, SECOND } from '@car-meet-map/contract/time';
 import { fromKysely, PgBoss, type ConstructorOptions } from 'pg-boss';
 import type { Tx } from '../db/transaction.ts';
 import type { Log } from './log.ts';
@@ -23,10 +23,11 @@ export class JobQueue {
   readonly #boss: PgBoss;
   readonly #log: Log;
   readonly #workerIds = new Map<string, string>();
+  #reportedAt = -Infinity;
 
   constructor(connection: ConstructorOptions, log: Log) {
     this.#boss = new PgBoss({ ...connection, maintenanceIntervalSeconds: TIDY_EVERY_SECONDS });
-    this.#boss.on('error', (err) => log.error({ err }, 'the job queue failed'));
+    this.#boss.on('error', (failure) => this.#report(failure));
     this.#log = log;
   }
 
@@ -75,6 +76,13 @@ export class JobQueue {
       // Without this, a worker takes one job per polling interval however many are waiting.
       this.#wake(job.name);
     }
+  }
+
+  /** In an outage every worker fails at every poll, and each with a plain object of all its fields. */
+  #report({ message, code }: NodeJS.ErrnoException): void {
+    if (performance.now() - this.#reportedAt < MINUTE) return;
+    this.#reportedAt = performance.now();
+    this.#log.error({ err: Object.assign(new Error(message), { code }) }, 'the job queue failed');
   }
 
   #wake(name: string): void {
