@@ -19,7 +19,7 @@ const [JARNTORGET, DOMKYRKAN, AVENYN, LINNE] = [
   [57.6905, 11.9705],
 ];
 
-testDrives(await server.signUp(), {
+testDrives(server, {
   'Gothenburg, a loop over both bridges': [
     STIGBERGET,
     KLIPPAN,

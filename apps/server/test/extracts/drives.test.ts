@@ -26,7 +26,7 @@ const [SANT_JULIA, LA_RABASSA] = [
   [42.4365, 1.5215],
 ];
 
-testDrives(await server.signUp(), {
+testDrives(server, {
   "Andorra, the hairpins of the Coll d'Ordino": [CANILLO, ORDINO],
   'Andorra, up La Rabassa and back': [SANT_JULIA, LA_RABASSA, SANT_JULIA],
   'Andorra, a loop of the valleys': [LA_VELLA, ORDINO, CANILLO, ENCAMP, LA_VELLA],

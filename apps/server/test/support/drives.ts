@@ -132,10 +132,14 @@ async function strayAndReturn(plan, planWay, seed) {
 }
 
 /** `routes` maps a name to its stops, each `[lat, lng]`. */
-export function testDrives(user, routes) {
-  const plan = (...stops) => user.call(planRoute, { body: { stops } });
+export function testDrives(server, routes) {
+  // A driver for each drive: hours of them in a minute would pass one account's limit on requests.
+  async function newPlanner() {
+    const user = await server.signUp();
+    return (...stops) => user.call(planRoute, { body: { stops } });
+  }
   for (const [name, stops] of Object.entries(routes)) {
-    const planned = () => plan(...stops.map(([lat, lng]) => ({ lat, lng })));
+    const planned = async () => (await newPlanner())(...stops.map(([lat, lng]) => ({ lat, lng })));
 
     test(`${name}: cars are in the right order, and none is called off the route`, async (t) => {
       const drive = await planned();
@@ -160,7 +164,7 @@ export function testDrives(user, routes) {
     test(`${name}: a car 100 m off is flagged within 10 s, and guided back`, async (t) => {
       const drive = await planned();
       const seconds = [];
-      for (const seed of SEEDS) seconds.push(await strayAndReturn(drive, plan, seed));
+      for (const seed of SEEDS) seconds.push(await strayAndReturn(drive, await newPlanner(), seed));
       t.diagnostic(`${seconds.length} wrong turns, flagged within ${Math.max(...seconds)} s`);
     });
   }
