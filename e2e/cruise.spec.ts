@@ -91,7 +91,7 @@ test('three strangers drive a route: one falls behind, one loses signal', async 
   });
 
   await test.step('one falls behind', async () => {
-    await lead.button(/^Roll call/).click();
+    await lead.button('Roll call').click();
     const bensGap = async () =>
       Number(/(\d+) m behind/.exec(await lead.page.getByTestId('roll').innerText())?.[1]);
     for (let metres = 400; metres <= 1600; metres += 200) {
@@ -131,7 +131,7 @@ test('three strangers drive a route: one falls behind, one loses signal', async 
     await expect(sweep.page.getByTestId('turn')).toContainText('Off route');
     await expect(sweep.page.getByTestId('turn')).not.toContainText('The route is to the');
 
-    await lead.button(/^Roll call/).click();
+    await lead.button('Roll call').click();
     await expect(lead.page.getByTestId('roll')).toContainText(
       new RegExp(`${ann.username}.*You.*${ben.username}No signal.*${cat.username}Off route`),
     );

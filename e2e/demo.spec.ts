@@ -40,6 +40,6 @@ test("a newcomer with no GPS joins the demo's cruise and rides along", async ({ 
   await phone.button('Go live').click();
   await expect(phone.text("You're live")).toBeVisible();
 
-  await phone.button(/^Roll call/).click();
+  await phone.button('Roll call').click();
   await expect(phone.page.getByTestId('roll')).toContainText(/Simulated.*Lead.*You.*Sweep/);
 });

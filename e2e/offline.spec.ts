@@ -1,5 +1,5 @@
 import { LiveSocket } from '@car-meet-map/client/socket';
-import { startCruise } from '@car-meet-map/contract/cruises';
+import { getCruiseDrive, startCruise } from '@car-meet-map/contract/cruises';
 import { listComments } from '@car-meet-map/contract/meets';
 import { listNotices } from '@car-meet-map/contract/notices';
 import { presenceChannel, watchBox } from '@car-meet-map/contract/presence';
@@ -270,9 +270,15 @@ test('after a cold start with no signal, a cruise still guides', async ({
   });
   const { id } = await leader.call(startCruise, { body: { route_id: route.id } });
   const [lng, lat] = route.path.coordinates[0];
-  const phone = await openRoaming(leader, { at: { lat, lng }, path: `/app/cruise/${id}` });
+  const phone = await openRoaming(leader, {
+    serviceWorkers: 'allow',
+    at: { lat, lng },
+    path: `/app/cruise/${id}`,
+  });
   await installed(phone);
-  await expect.poll(() => onDisk(phone)).toMatch(/"\/cruises\/{cruiseId}\/drive"/);
+  for (const saved of [getCruiseDrive.path, 'join_code']) {
+    await expect.poll(() => onDisk(phone)).toContain(saved);
+  }
 
   await phone.loseSignal();
   await phone.page.reload();

@@ -1,5 +1,6 @@
 import type { Cruise } from '@car-meet-map/contract/cruises';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useMe, useServerConfig } from '../../session/queries';
 import { useUnits } from '../../session/units';
@@ -7,7 +8,7 @@ import { formatDistance } from '../../ui/format';
 import { ChevronIcon } from '../../ui/icons';
 import { Column, Row, Touchable } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useIsWide, useTheme } from '../../ui/theme';
+import { DRIVING_TOUCH, useIsWide, useTheme } from '../../ui/theme';
 import { LocationOff } from '../presence/LocationOff';
 import { usePresenceState } from '../presence/presence-context';
 import { useHasFinished } from './arrival';
@@ -29,6 +30,7 @@ interface Props {
 
 export function CruisePanel({ ride, cruise }: Props): ReactNode {
   const [{ id: myId, visibility }, { demo }, wide] = [useMe(), useServerConfig(), useIsWide()];
+  const theme = useTheme();
   const roll = useStore(ride.roll);
   const live = usePresenceState(({ sharing }) => sharing === 'live');
   const arrived = useHasFinished(ride) || cruise.arrived;
@@ -38,18 +40,23 @@ export function CruisePanel({ ride, cruise }: Props): ReactNode {
   return (
     <>
       {demo ? !arrived && <RideAlong ride={ride} /> : <LocationOff purpose="be guided" />}
-      <Touchable label={`Roll call. ${place}`} onPress={() => setCalling(true)}>
-        <Column gap={8}>
-          <Row gap={6}>
-            <Text variant="heading" style={{ flexGrow: 1 }}>
-              {place}
-            </Text>
-            <NextHalt ride={ride} cruise={cruise} />
-            <ChevronIcon color={useTheme().quiet} size={20} />
-          </Row>
-          <ConvoyStrip roll={roll} cruise={cruise} />
-        </Column>
-      </Touchable>
+      <Column gap={8} style={{ minHeight: DRIVING_TOUCH, justifyContent: 'center' }}>
+        <Row gap={6}>
+          <Text variant="heading" style={{ flexGrow: 1 }}>
+            {place}
+          </Text>
+          <NextHalt ride={ride} cruise={cruise} />
+          <ChevronIcon color={theme.quiet} size={20} />
+        </Row>
+        <ConvoyStrip roll={roll} cruise={cruise} />
+        {/* Laid over them, so that a screen reader still reads the words above. */}
+        <Touchable
+          label="Roll call"
+          style={StyleSheet.absoluteFill}
+          pressedStyle={{ backgroundColor: theme.surface }}
+          onPress={() => setCalling(true)}
+        />
+      </Column>
       <Warnings roll={roll} cruise={cruise} />
       {!live && !arrived && visibility !== 'everyone' && <MyCruiseSharing cruise={cruise} />}
       {(wide || calling) && (
