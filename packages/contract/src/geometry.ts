@@ -55,6 +55,10 @@ export function normalizeBox([west, south, east, north]: BBox): BBox {
 }
 
 export function boxContains(box: BBox, { lat, lng }: LatLng): boolean {
+  return boxHolds(box, lat, lng);
+}
+
+export function boxHolds(box: BBox, lat: number, lng: number): boolean {
   if (lat < box[1] || lat > box[3]) return false;
   return box[0] <= box[2] ? lng >= box[0] && lng <= box[2] : lng >= box[0] || lng <= box[2];
 }

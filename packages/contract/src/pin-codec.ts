@@ -49,8 +49,13 @@ export class PinFrameEncoder {
     this.#length += card.length;
   }
 
+  /** Most records are moves, and their numbers are small enough for shifts. */
   move(slot: number, latChange: number, lngChange: number): void {
-    this.#point(slot * KINDS + MOVE, latChange, lngChange, 0);
+    this.#reserve(0);
+    const bytes = this.#bytes;
+    const afterHead = writeInt32(bytes, this.#length, slot * KINDS + MOVE);
+    const afterLat = writeInt32(bytes, afterHead, (latChange << 1) ^ (latChange >> 31));
+    this.#length = writeInt32(bytes, afterLat, (lngChange << 1) ^ (lngChange >> 31));
   }
 
   place(slot: number, lat: number, lng: number): void {
@@ -95,6 +100,15 @@ export class PinFrameEncoder {
     }
     this.#bytes[this.#length++] = rest;
   }
+}
+
+/** Returns where the varint ends. */
+function writeInt32(bytes: Uint8Array, start: number, value: number): number {
+  let at = start;
+  let rest = value;
+  for (; rest >= 128; rest >>= 7) bytes[at++] = rest | 128;
+  bytes[at] = rest;
+  return at + 1;
 }
 
 export class MalformedFrameError extends Error {

@@ -1,7 +1,8 @@
-import { boxContains, type BBox, type LatLng } from '@car-meet-map/contract/geometry';
+import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
 import { toUnits } from '@car-meet-map/contract/pin-codec';
 import type { PinCard } from '@car-meet-map/contract/presence';
 import type { Audience } from '../../policy/audience.ts';
+import { Cell, type StepStart } from './cell.ts';
 import { Pin } from './pin.ts';
 
 /** About 5.5 km from north to south. */
@@ -15,12 +16,6 @@ const rowOf = (lat: number): number => Math.floor((lat + 90) * CELLS_PER_DEGREE)
 const columnOf = (lng: number): number => Math.floor((lng + 180) * CELLS_PER_DEGREE);
 
 export const cellKeyOf = (lat: number, lng: number): number => rowOf(lat) * COLUMNS + columnOf(lng);
-
-export interface Cell {
-  readonly key: number;
-  /** The head of a list in order of change, so that a viewer reads only as far as it is behind. */
-  newest: Pin | undefined;
-}
 
 interface Departure {
   pin: Pin;
@@ -49,25 +44,21 @@ export class Board {
   }
 
   place(pin: Pin, { lat, lng }: LatLng, time: number): void {
-    const wasUp = pin.cell !== undefined;
+    const start = pin.cell && { revision: pin.revision, lat: pin.lat, lng: pin.lng };
     const key = cellKeyOf(lat, lng);
-    if (pin.cell?.key !== key) {
-      this.#leaveCell(pin);
-      this.#enterCell(pin, key);
-    }
+    if (pin.cell?.key === key) pin.cell.delete(pin);
+    else this.#leaveCell(pin);
     const [latUnits, lngUnits] = [toUnits(lat), toUnits(lng)];
     pin.latStep = latUnits - pin.latUnits;
     pin.lngStep = lngUnits - pin.lngUnits;
     pin.latUnits = latUnits;
     pin.lngUnits = lngUnits;
-    pin.before.lat = pin.lat;
-    pin.before.lng = pin.lng;
     pin.lat = lat;
     pin.lng = lng;
     pin.updatedAt = time;
     pin.stepFrom = pin.movedIn;
-    pin.movedIn = this.touch(pin);
-    pin.justStepped = wasUp;
+    pin.cell ??= this.#cellAt(key);
+    pin.movedIn = this.#record(pin, start);
     this.onMove?.(pin);
   }
 
@@ -91,23 +82,13 @@ export class Board {
 
   /** Makes every viewer look at this pin again. */
   touch(pin: Pin): number {
-    pin.previousRevision = pin.revision;
-    pin.revision = ++this.revision;
-    pin.justStepped = false;
-    if (pin.cell) {
-      unlink(pin, pin.cell);
-      linkAsNewest(pin, pin.cell);
-    }
-    return this.revision;
+    pin.cell?.delete(pin);
+    return this.#record(pin);
   }
 
   /** Visits the pins in a box that changed after a revision. */
   visit(box: BBox, since: number, visitor: (pin: Pin) => void): void {
-    for (const cell of this.cellsNear(box)) {
-      for (let pin = cell.newest; pin && pin.revision > since; pin = pin.older) {
-        if (boxContains(box, pin)) visitor(pin);
-      }
-    }
+    for (const cell of this.cellsNear(box)) cell.visit(box, since, visitor);
   }
 
   /** Whether `departuresAfter` reaches back to this revision. */
@@ -136,18 +117,23 @@ export class Board {
     return cells;
   }
 
-  #enterCell(pin: Pin, key: number): void {
-    const cell = this.#cells.get(key) ?? { key, newest: undefined };
+  #record(pin: Pin, start?: StepStart): number {
+    pin.revision = ++this.revision;
+    pin.cell?.add(pin, start);
+    return this.revision;
+  }
+
+  #cellAt(key: number): Cell {
+    const cell = this.#cells.get(key) ?? new Cell(key);
     this.#cells.set(key, cell);
-    linkAsNewest(pin, cell);
-    pin.cell = cell;
+    return cell;
   }
 
   #leaveCell(pin: Pin): void {
     const { cell } = pin;
     if (!cell) return;
-    unlink(pin, cell);
-    if (!cell.newest) this.#cells.delete(cell.key);
+    cell.delete(pin);
+    if (cell.size === 0) this.#cells.delete(cell.key);
     pin.cell = undefined;
 
     this.#departures.push({ pin, revision: this.revision + 1 });
@@ -155,17 +141,4 @@ export class Board {
     this.#forgottenUpTo = this.#departures[DEPARTURES_KEPT - 1]?.revision ?? 0;
     this.#departures = this.#departures.slice(DEPARTURES_KEPT);
   }
-}
-
-function linkAsNewest(pin: Pin, cell: Cell): void {
-  pin.older = cell.newest;
-  if (cell.newest) cell.newest.newer = pin;
-  cell.newest = pin;
-}
-
-function unlink(pin: Pin, cell: Cell): void {
-  if (pin.older) pin.older.newer = pin.newer;
-  if (pin.newer) pin.newer.older = pin.older;
-  else cell.newest = pin.older;
-  pin.older = pin.newer = undefined;
 }

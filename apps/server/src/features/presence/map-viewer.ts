@@ -13,7 +13,7 @@ import type { Connection } from '../feature.ts';
 import { cellKeyOf, type Board } from './board.ts';
 import { countPins } from './counts.ts';
 import type { Pin } from './pin.ts';
-import { PinFeed, type PinScope } from './pin-feed.ts';
+import { NOTHING, PinFeed, type PinScope } from './pin-feed.ts';
 import { CompactPinWriter, JsonPinWriter } from './pin-writers.ts';
 import type { Watcher } from './ticker.ts';
 
@@ -24,8 +24,6 @@ const RECOUNT_AFTER_MS = 600;
 const MAX_HEIGHT_M = 3 * MAX_DETAILED_BOX_M;
 
 const NO_COUNTS = '[]';
-
-const NOTHING: PinScope = { includes: () => false, visitChanged: () => {} };
 
 class BoxScope implements PinScope {
   readonly wide: boolean;

@@ -1,5 +1,6 @@
-import { boxContains, type BBox } from '@car-meet-map/contract/geometry';
+import type { BBox } from '@car-meet-map/contract/geometry';
 import type { Board } from './board.ts';
+import type { Follower } from './cell.ts';
 import type { Pin } from './pin.ts';
 import type { PinWriter } from './pin-writers.ts';
 import { ShownPins } from './shown-pins.ts';
@@ -14,16 +15,19 @@ export interface PinScope {
   readonly area?: { board: Board; box: BBox };
 }
 
+export const NOTHING: PinScope = { includes: () => false, visitChanged: () => {} };
+
 /**
  * Keeps one socket's pins in step with the board. Nothing is queued: each update compares the
  * present state with what the socket already has, so a revoked pin cannot arrive late and a slow
  * reader simply skips ahead.
  */
-export class PinFeed {
+export class PinFeed implements Follower {
   readonly #writer: PinWriter;
   readonly #shown = new ShownPins();
-  #scope?: PinScope;
+  #scope = NOTHING;
   #sentUpTo = 0;
+  #now = 0;
 
   constructor(writer: PinWriter) {
     this.#writer = writer;
@@ -33,57 +37,60 @@ export class PinFeed {
   update(scope: PinScope, revision: number, now: number): void {
     const since = scope === this.#scope ? this.#sentUpTo : 0;
     if (since === revision) return;
-    const { area } = scope;
-    if (since > 0 && area?.board.remembers(since)) this.#followArea(scope, area, now);
-    else this.#compareAll(scope, since, now);
-    this.#writer.flush();
     this.#scope = scope;
+    this.#now = now;
+    const { area } = scope;
+    if (since > 0 && area?.board.remembers(since)) this.#followArea(area);
+    else this.#compareAll(since);
+    this.#writer.flush();
     this.#sentUpTo = revision;
   }
 
-  #compareAll(scope: PinScope, since: number, now: number): void {
-    for (const pin of this.#shown) if (pin.revision > since) this.#refresh(scope, pin, now);
-    scope.visitChanged(since, (pin) => {
-      if (!this.#shown.has(pin)) this.#offer(scope, pin, now);
+  /** Nearly every change ends here. The policy's answer is what it was, so it is not asked. */
+  stepped(pin: Pin, slot: number, latStep: number, lngStep: number): void {
+    if (this.#shown.hasSlot(slot)) this.#writer.step(pin, slot, latStep, lngStep, this.#now);
+  }
+
+  changed(pin: Pin): void {
+    if (this.#shown.has(pin)) this.#refresh(pin);
+    else this.#offer(pin);
+  }
+
+  #compareAll(since: number): void {
+    for (const pin of this.#shown) if (pin.revision > since) this.#refresh(pin);
+    this.#scope.visitChanged(since, (pin) => {
+      if (!this.#shown.has(pin)) this.#offer(pin);
     });
   }
 
   /** The same result as `#compareAll`, at a cost that follows the changes and not the pins. */
-  #followArea(scope: PinScope, { board, box }: Required<PinScope>['area'], now: number): void {
-    const [shown, since] = [this.#shown, this.#sentUpTo];
-    for (const { pin } of board.departuresAfter(since)) {
-      if (shown.has(pin) && !(pin.cell && scope.includes(pin))) this.#remove(pin, now);
+  #followArea({ board, box }: Required<PinScope>['area']): void {
+    for (const { pin } of board.departuresAfter(this.#sentUpTo)) {
+      if (this.#shown.has(pin) && !this.#belongs(pin)) this.#remove(pin);
     }
-    for (const cell of board.cellsNear(box)) {
-      for (let pin = cell.newest; pin && pin.revision > since; pin = pin.older) {
-        const inBox = boxContains(box, pin);
-        if (pin.onlySteppedAfter(since) && inBox === boxContains(box, pin.before)) {
-          // Nearly every change ends here. The policy's answer is what it was, so it is not asked.
-          if (shown.has(pin)) this.#writer.move(pin, true, now);
-        } else if (shown.has(pin)) {
-          this.#refresh(scope, pin, now);
-        } else if (inBox) {
-          this.#offer(scope, pin, now);
-        }
-      }
-    }
+    for (const cell of board.cellsNear(box)) cell.follow(box, this.#sentUpTo, this);
   }
 
-  #offer(scope: PinScope, pin: Pin, now: number): void {
-    if (!pin.cell || !scope.includes(pin)) return;
+  #belongs(pin: Pin): boolean {
+    return pin.cell !== undefined && this.#scope.includes(pin);
+  }
+
+  #offer(pin: Pin): void {
+    if (!this.#belongs(pin)) return;
     this.#shown.add(pin);
-    this.#writer.show(pin, now);
+    this.#writer.show(pin, this.#now);
   }
 
-  #refresh(scope: PinScope, pin: Pin, now: number): void {
-    const sentUpTo = this.#sentUpTo;
-    if (!pin.cell || !scope.includes(pin)) this.#remove(pin, now);
-    else if (pin.cardChangedIn > sentUpTo) this.#writer.show(pin, now);
-    else if (pin.movedIn > sentUpTo) this.#writer.move(pin, pin.stepFrom <= sentUpTo, now);
+  #refresh(pin: Pin): void {
+    const [writer, sentUpTo, now] = [this.#writer, this.#sentUpTo, this.#now];
+    if (!this.#belongs(pin)) this.#remove(pin);
+    else if (pin.cardChangedIn > sentUpTo) writer.show(pin, now);
+    else if (pin.stepFrom > sentUpTo) writer.place(pin, now);
+    else if (pin.movedIn > sentUpTo) writer.step(pin, pin.slot, pin.latStep, pin.lngStep, now);
   }
 
-  #remove(pin: Pin, now: number): void {
+  #remove(pin: Pin): void {
     this.#shown.delete(pin);
-    this.#writer.remove(pin, now);
+    this.#writer.remove(pin, this.#now);
   }
 }

@@ -5,8 +5,9 @@ import type { Pin } from './pin.ts';
 /** Gathers one socket's changes for a tick, and sends them as one frame. */
 export interface PinWriter {
   show(pin: Pin, now: number): void;
-  /** `sawLastStep` says whether the viewer has the position just before this one. */
-  move(pin: Pin, sawLastStep: boolean, now: number): void;
+  /** For a viewer that has the position just before this one. The numbers are the pin's own. */
+  step(pin: Pin, slot: number, latStep: number, lngStep: number, now: number): void;
+  place(pin: Pin, now: number): void;
   remove(pin: Pin, now: number): void;
   flush(): void;
 }
@@ -25,7 +26,11 @@ export class JsonPinWriter implements PinWriter {
     this.#messages.push(`${this.#opening},"event":"UPDATE","new":${pin.json}}`);
   }
 
-  move(pin: Pin): void {
+  step(pin: Pin): void {
+    this.show(pin);
+  }
+
+  place(pin: Pin): void {
     this.show(pin);
   }
 
@@ -57,10 +62,14 @@ export class CompactPinWriter implements PinWriter {
     encoder.show(pin.slot, pin.latUnits, pin.lngUnits, now - pin.updatedAt, pin.encodedCard);
   }
 
-  move(pin: Pin, sawLastStep: boolean, now: number): void {
+  step(_: Pin, slot: number, latStep: number, lngStep: number, now: number): void {
     this.#open(now);
-    if (sawLastStep) encoder.move(pin.slot, pin.latStep, pin.lngStep);
-    else encoder.place(pin.slot, pin.latUnits, pin.lngUnits);
+    encoder.move(slot, latStep, lngStep);
+  }
+
+  place(pin: Pin, now: number): void {
+    this.#open(now);
+    encoder.place(pin.slot, pin.latUnits, pin.lngUnits);
   }
 
   remove(pin: Pin, now: number): void {

@@ -1,7 +1,7 @@
 import { encodeCard } from '@car-meet-map/contract/pin-codec';
 import type { Pin as PinMessage, PinCard } from '@car-meet-map/contract/presence';
 import { Audience } from '../../policy/audience.ts';
-import type { Cell } from './board.ts';
+import type { Cell } from './cell.ts';
 
 const NO_CARD: PinCard = { username: '', photo_url: null, vehicle_type: null, simulated: false };
 
@@ -15,20 +15,14 @@ export class Pin {
   readonly slot: number;
   /** The revision of the latest change of any kind. */
   revision = 0;
-  previousRevision = 0;
   /** Undefined while the pin is down. */
   cell: Cell | undefined = undefined;
-  older: Pin | undefined = undefined;
-  newer: Pin | undefined = undefined;
+  indexInCell = 0;
   audience = Audience.NOBODY;
 
   lat = 0;
   lng = 0;
   updatedAt = 0;
-  /** Where the last step began. */
-  readonly before = { lat: 0, lng: 0 };
-  /** Whether the latest change was a step of a pin that was already up. */
-  justStepped = false;
 
   /** The position in the compact encoding's units, and the step that led to it. */
   latUnits = 0;
@@ -49,11 +43,6 @@ export class Pin {
   constructor(userId: string, slot: number) {
     this.userId = userId;
     this.slot = slot;
-  }
-
-  /** For a pin that changed after a revision: whether one step is all that happened. */
-  onlySteppedAfter(revision: number): boolean {
-    return this.justStepped && this.previousRevision <= revision;
   }
 
   get encodedCard(): Uint8Array {

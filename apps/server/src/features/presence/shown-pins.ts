@@ -1,11 +1,15 @@
 import type { Pin } from './pin.ts';
 
-/** The pins that one socket has. `has` is asked for every move in view, so it reads one bit. */
+/** The pins that one socket has. `hasSlot` is asked for every move in view, so it reads one bit. */
 export class ShownPins implements Iterable<Pin> {
   readonly #pins = new Set<Pin>();
   #bySlot = new Uint8Array(0);
 
-  has({ slot }: Pin): boolean {
+  has(pin: Pin): boolean {
+    return this.hasSlot(pin.slot);
+  }
+
+  hasSlot(slot: number): boolean {
     const byte = slot >> 3;
     return byte < this.#bySlot.length && ((this.#bySlot[byte] as number) & bitOf(slot)) !== 0;
   }

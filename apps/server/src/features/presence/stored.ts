@@ -21,18 +21,32 @@ export interface PresenceSave {
 
 /** Writes many drivers in one statement. A save overtaken by an erasure or a newer one is lost. */
 export async function savePresence(db: Db, saves: PresenceSave[]): Promise<void> {
+  // Times go as numbers: writing them as text took most of the time that a save holds up the sockets.
+  const rows = saves.map(({ user_id, epoch, online, heard_at, lat, lng, heading, updated_at }) => ({
+    user_id,
+    epoch,
+    online,
+    lat,
+    lng,
+    heading,
+    heard_ms: heard_at.getTime(),
+    updated_ms: updated_at?.getTime(),
+  }));
   await sql`
     update presence set
       online = save.online,
-      heard_at = save.heard_at,
+      heard_at = to_timestamp(heard_ms / 1000),
       lat = coalesce(save.lat, presence.lat),
       lng = coalesce(save.lng, presence.lng),
       heading = case when save.lat is null then presence.heading else save.heading end,
-      updated_at = coalesce(save.updated_at, presence.updated_at)
-    from json_populate_recordset(null::presence, ${JSON.stringify(saves)}::text::json) as save
+      updated_at = coalesce(to_timestamp(updated_ms / 1000), presence.updated_at)
+    from json_to_recordset(${JSON.stringify(rows)}::text::json) as save (
+      user_id uuid, epoch int, online boolean, lat float8, lng float8, heading float8,
+      heard_ms float8, updated_ms float8
+    )
     where presence.user_id = save.user_id
       and presence.epoch = save.epoch
-      and (presence.heard_at is null or presence.heard_at <= save.heard_at)
+      and (presence.heard_at is null or presence.heard_at <= to_timestamp(heard_ms / 1000))
   `.execute(db);
 }
 
