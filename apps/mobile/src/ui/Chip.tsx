@@ -64,15 +64,24 @@ interface GroupProps {
   children: ReactNode;
 }
 
+/** Wraps with no gap between lines, since each chip's touch target is taller than it looks. */
+export function ChipRow({ role, label, children }: Omit<GroupProps, 'hint'>): ReactNode {
+  return (
+    <Row role={role} aria-label={label} gap={0} style={{ flexWrap: 'wrap', columnGap: 8 }}>
+      {children}
+    </Row>
+  );
+}
+
 export function ChipGroup({ role, label, hint, children }: GroupProps): ReactNode {
   return (
     <Column gap={4}>
       <Text variant="label" tone="quiet">
         {label}
       </Text>
-      <Row role={role} aria-label={label} style={useStyles().group}>
+      <ChipRow role={role} label={label}>
         {children}
-      </Row>
+      </ChipRow>
       {hint && <Text variant="small">{hint}</Text>}
     </Column>
   );
@@ -97,13 +106,13 @@ export function TypeTag({ type }: { type: VehicleType }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  group: { flexWrap: 'wrap', rowGap: 0, columnGap: 8 },
   target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: TOUCH,
     paddingHorizontal: 14,
-    borderRadius: 99,
+    paddingVertical: 4,
+    borderRadius: 22,
     borderWidth: 1,
     borderColor: theme.line,
     backgroundColor: theme.surface,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Chip } from './Chip';
-import { Row } from './layout';
+import { Chip, ChipRow } from './Chip';
 
 interface Props<Value> {
   label: string;
@@ -12,7 +11,7 @@ interface Props<Value> {
 /** One of a few short options. */
 export function ChipChoice<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} style={{ flexWrap: 'wrap', columnGap: 8 }}>
+    <ChipRow role="radiogroup" label={label}>
       {options.map(([option, text]) => (
         <Chip
           key={text}
@@ -22,6 +21,6 @@ export function ChipChoice<Value>({ label, options, value, onChange }: Props<Val
           onPress={() => onChange(option)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }

@@ -32,7 +32,7 @@ export function Screen({ title, onBack, action, footer, list, hero, children }: 
           {onBack && <IconButton label="Back" icon={BackIcon} onPress={onBack} />}
           <Column grow style={styles.seeThrough}>
             {title && (
-              <Text variant={onBack ? 'heading' : 'title'} numberOfLines={1}>
+              <Text variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
                 {title}
               </Text>
             )}

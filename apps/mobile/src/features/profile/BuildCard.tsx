@@ -22,8 +22,8 @@ export function BuildCard({ vehicle, raised, accessory }: Props): ReactNode {
   const { photos = [], mods = [] } = vehicle;
   return (
     <Card raised={raised} gap={10}>
-      <Row gap={8}>
-        <Text variant="strong" style={{ flex: 1 }}>
+      <Row gap={8} style={{ flexWrap: 'wrap' }}>
+        <Text variant="strong" style={{ flexGrow: 1, flexShrink: 1 }}>
           {nameOf(vehicle)}
         </Text>
         <TypeTag type={vehicle.type} />

@@ -24,7 +24,7 @@ export function DriverHeader({ driver, online, facts }: HeaderProps): ReactNode 
     <Row gap={14}>
       <UserAvatar user={driver} size={64} online={online} />
       <Column gap={0} grow>
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={2}>
           {username}
         </Text>
         {about !== '' && <Text variant="small">{about}</Text>}

@@ -80,6 +80,9 @@ function Builder({ route }: { route?: Route }): ReactNode {
     { enabled: plannable, staleTime: Infinity, placeholderData: keepPreviousData },
   );
   const plan = plannable ? planning.data : undefined;
+  // A stop that was searched for is fitted at once, and again with the path that leads to it.
+  const [pathRefits, setPathRefits] = useState(0);
+  if (!planning.isFetching && pathRefits !== refits) setPathRefits(refits);
   const pointer = useChartPointer(plan?.path);
 
   const options = {
@@ -123,7 +126,7 @@ function Builder({ route }: { route?: Route }): ReactNode {
           path={plan?.path ?? (undo ? undefined : route?.path)}
           dot={pointer.place}
           highlighted={moving}
-          fitKey={refits}
+          fitKey={`${refits} ${pathRefits}`}
           onViewportChange={setCentre}
           onStopPress={(index) => setMovingKey(index === moving ? undefined : stops[index]?.key)}
           onMapPress={place}
@@ -196,15 +199,20 @@ function Builder({ route }: { route?: Route }): ReactNode {
           }}
         />
         <Field control={form.control} name="title" label="Title" limit={MAX_TITLE} />
-        <ChipChoice
-          label="Who can see it"
-          options={[
-            ['friends', 'Friends only'],
-            ['public', 'Public'],
-          ]}
-          value={audience.value}
-          onChange={audience.onChange}
-        />
+        <Column gap={4}>
+          <Text variant="label" tone="quiet">
+            Who can see it
+          </Text>
+          <ChipChoice
+            label="Who can see it"
+            options={[
+              ['friends', 'Friends only'],
+              ['public', 'Public'],
+            ]}
+            value={audience.value}
+            onChange={audience.onChange}
+          />
+        </Column>
       </Animated.ScrollView>
       {zoneWarning.dialog}
       <LeaveGuard

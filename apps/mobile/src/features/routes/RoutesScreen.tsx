@@ -10,7 +10,7 @@ import { ConnectionBanner, Loaded } from '../../session/feedback';
 import { readOn, useReadPages } from '../../session/queries';
 import { useUnits } from '../../session/units';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { ChipChoice } from '../../ui/ChipChoice';
 import { formatDistance, formatDuration, joinFacts } from '../../ui/format';
 import { PlusIcon, RouteIcon } from '../../ui/icons';
 import { Card, Column, Row, READ_CONTENT, Touchable } from '../../ui/layout';
@@ -55,21 +55,12 @@ export function RoutesScreen(): ReactNode {
         <ConnectionBanner />
         <MyCruises />
         <JoinCruiseField />
-        <Row
-          role="radiogroup"
-          aria-label="Whose routes"
-          style={{ flexWrap: 'wrap', columnGap: 6, rowGap: 0 }}
-        >
-          {ROUTE_SCOPES.map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={SCOPES[each][0]}
-              selected={each === scope}
-              onPress={() => setScope(each)}
-            />
-          ))}
-        </Row>
+        <ChipChoice
+          label="Whose routes"
+          options={ROUTE_SCOPES.map((each) => [each, SCOPES[each][0]])}
+          value={scope}
+          onChange={setScope}
+        />
       </Column>
       <Loaded query={routes}>
         {(items) =>
