@@ -53,6 +53,17 @@ test('acceptance check 10: route stop limit', async ({ server, open }) => {
   expect((await user.call(listRoutes, { query: { scope: 'mine' } })).items).toHaveLength(1);
 });
 
+test('in a wide window the route is built on the large map', async ({ server, open }) => {
+  const viewport = { width: 1000, height: 600 };
+  const desk = await open(await server.signUp(), { viewport, path: '/app/routes' });
+  await desk.button('Build a route').click();
+  await expect(desk.button('Go live')).toBeHidden();
+  await tapMap(desk, 760, 340);
+  await expect(desk.button(/^Stop 1: .*, Gothenburg/)).toBeVisible();
+  for (const step of ['Back', 'Discard']) await desk.button(step).click();
+  await expect(desk.button('Go live')).toBeVisible();
+});
+
 test('acceptance check 11: rating', async ({ server, open }) => {
   const { id } = await create(await server.signUp('author'));
   const phone = await open(await server.signUp('rater'), { path: `/r/${id}` });

@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { BackIcon } from './icons';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { GUTTER, themedStyles } from './theme';
+import { GUTTER, PANEL_WIDTH, themedStyles } from './theme';
+
+/** True while a screen has all of a wide window: its hero then stands beside it, not above it. */
+export const HeroBeside = createContext(false);
 
 interface Props {
   title?: string;
@@ -24,11 +27,19 @@ interface Props {
 export function Screen({ title, onBack, action, footer, list, hero, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  const beside = use(HeroBeside) && !!hero;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Column gap={0} grow style={[styles.column, { paddingBottom: list && !footer ? 0 : bottom }]}>
-        {hero}
-        <Row style={[styles.header, { marginTop: top }, !!hero && styles.floating]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, beside && styles.sideBySide]}>
+      <Column
+        gap={0}
+        grow={!beside}
+        style={[
+          beside ? styles.panel : styles.column,
+          { paddingBottom: list && !footer ? 0 : bottom },
+        ]}
+      >
+        {!beside && hero}
+        <Row style={[styles.header, { marginTop: top }, !!hero && !beside && styles.floating]}>
           {onBack && <IconButton label="Back" icon={BackIcon} onPress={onBack} />}
           <Column grow style={styles.seeThrough}>
             {title && (
@@ -52,6 +63,7 @@ export function Screen({ title, onBack, action, footer, list, hero, children }: 
           </Column>
         )}
       </Column>
+      {beside && hero}
     </KeyboardAvoidingView>
   );
 }
@@ -59,6 +71,8 @@ export function Screen({ title, onBack, action, footer, list, hero, children }: 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.background },
   column: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  sideBySide: { flexDirection: 'row' },
+  panel: { width: PANEL_WIDTH, borderRightWidth: 1, borderColor: theme.line },
   header: { padding: GUTTER, paddingBottom: 10, minHeight: 70 },
   floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   seeThrough: { pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
@@ -8,10 +8,12 @@ import type { Camera, MapHandle, MapViewProps, Marker } from '../../platform/map
 import { useMapStyle } from '../../session/map-style';
 import { useServerConfig } from '../../session/queries';
 import { useIsKeyboardOpen } from '../../ui/keyboard';
+import { HeroBeside } from '../../ui/Screen';
 import { useLiveMap } from './live-map-context';
 
 /** Enough for the buttons that float over it. */
 const FOLDED_HEIGHT = 76;
+const FILL = { flex: 1 };
 
 type Passed = 'path' | 'onViewportChange' | 'onMarkerPress' | 'onMapPress';
 
@@ -25,7 +27,7 @@ interface Props extends Partial<Pick<MapViewProps, Passed>> {
   fitKey?: unknown;
 }
 
-/** The map at the top of a screen that is about one meet or route. It shows no drivers. */
+/** The map of a screen that is about one meet or route. It shows no drivers. */
 export function InsetMap(props: Props): ReactNode {
   const { shareOfWindow, markers, start, bounds, fitKey, onViewportChange, ...rest } = props;
   const [mapStyle, { map }, { choices }] = [useMapStyle(), useServerConfig(), useLiveMap()];
@@ -41,6 +43,8 @@ export function InsetMap(props: Props): ReactNode {
   const folded = useSafeAreaInsets().top + FOLDED_HEIGHT;
   const shownHeight = useIsKeyboardOpen() ? folded : height;
 
+  const beside = use(HeroBeside);
+
   useEffect(() => store.setState(markers, true), [store, markers]);
 
   const fit = useEffectEvent(() => {
@@ -50,8 +54,10 @@ export function InsetMap(props: Props): ReactNode {
   useEffect(() => void (ready && fit()), [ready, fitKey]);
 
   return (
-    <View style={{ height: shownHeight, justifyContent: 'center', overflow: 'hidden' }}>
-      <View style={{ height }}>
+    <View
+      style={beside ? FILL : { height: shownHeight, justifyContent: 'center', overflow: 'hidden' }}
+    >
+      <View style={beside ? FILL : { height }}>
         <MapView
           ref={ref}
           styleUrl={mapStyle.url}

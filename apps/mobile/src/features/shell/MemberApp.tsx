@@ -1,8 +1,9 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOpenSocket } from '../../session/account';
 import { useIsGuiding } from '../../ui/navigation';
+import { HeroBeside } from '../../ui/Screen';
 import { PANEL_WIDTH, themedStyles, useIsWide } from '../../ui/theme';
 import { RideProvider } from '../cruise/ride-context';
 import { useFriendEvents } from '../friends/friend-events';
@@ -13,10 +14,12 @@ import { usePushes } from '../notices/push-registration';
 import { PresenceProvider } from '../presence/presence-context';
 import { useOfflineCopies } from './offline-copies';
 
+/** In a wide window these screens, like guidance, put their own map in the live map's place. */
+const OWN_MAP = /^\/(r|route-builder|meet-editor|move-meet|zone)\//;
+
 export function MemberApp(): ReactNode {
-  const [styles, wide, guiding] = [useStyles(), useIsWide(), useIsGuiding()];
-  // Guidance has a map of its own.
-  const besideMap = wide && !guiding;
+  const [styles, wide, ownMap] = [useStyles(), useIsWide(), OWN_MAP.test(usePathname())];
+  const besideMap = !useIsGuiding() && wide && !ownMap;
   useOpenSocket();
   useOfflineCopies();
   useFriendEvents();
@@ -27,7 +30,9 @@ export function MemberApp(): ReactNode {
         <LiveMapProvider>
           <View style={styles.window}>
             <View style={besideMap ? styles.panel : styles.rest}>
-              <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
+              <HeroBeside value={wide && ownMap}>
+                <Stack screenOptions={{ headerShown: false, contentStyle: styles.screen }} />
+              </HeroBeside>
             </View>
             {besideMap && <MapScreen />}
             <Alerts />
