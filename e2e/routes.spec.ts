@@ -18,7 +18,7 @@ const stopNames = ({ button }) =>
 
 async function tapMap(phone, x, y) {
   await phone.page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-testid=map]')].at(-1)?.map?.getLayer('markers'),
+    [...document.querySelectorAll('[data-testid=map]')].at(-1)?.map?.getLayer('route-path'),
   );
   await phone.page.mouse.click(x, y);
 }

@@ -31,18 +31,13 @@ export async function openPhone(
       .getByTestId('map')
       .filter({ visible: true })
       .last()
-      .evaluate(({ map }) => {
-        if (!map?.getLayer('markers')) return [];
+      .evaluate(({ map, markerCanvas }) => {
+        if (!map?.getLayer('route-path')) return [];
         const { left, top } = map.getContainer().getBoundingClientRect();
-        return map
-          .queryRenderedFeatures({ layers: ['markers'] })
-          .map(({ properties, geometry }) => {
-            const [{ x, y }, [lng, lat]] = [
-              map.project(geometry.coordinates),
-              geometry.coordinates,
-            ];
-            return { ...properties, lat, lng, x: left + x, y: top + y };
-          });
+        return markerCanvas.drawn.map(({ marker: { id, lat, lng, drawing } }) => {
+          const { x, y } = map.project([lng, lat]);
+          return { id, image: drawing.key, lat, lng, x: left + x, y: top + y };
+        });
       });
 
   const markerIds = async () => [...new Set((await markers()).map(({ id }) => id))];

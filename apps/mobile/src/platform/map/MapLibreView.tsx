@@ -2,8 +2,8 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { AttributionControl, Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import './maplibre-controls.css';
-import { addMarkerLayer, showMarkers } from './maplibre-markers';
-import { FLIGHT_MS, MARKERS, MAX_ZOOM, topMarkerId } from './marker-layer';
+import { MarkerCanvas } from './marker-canvas';
+import { FLIGHT_MS, MAX_ZOOM } from './marker-layer';
 import {
   FIT_PADDING,
   MAX_FIT_ZOOM,
@@ -38,8 +38,10 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
     map.touchZoomRotate.disableRotation();
     map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
     mapRef.current = map;
+    const markerCanvas = new MarkerCanvas(map);
+    markerCanvas.show(markers.getState());
     // Lets browser tests ask the map what it draws.
-    Object.assign(element, { map });
+    Object.assign(element, { map, markerCanvas });
 
     function reportViewport(): void {
       const [[west, south], [east, north]] = map.getBounds().toArray();
@@ -61,17 +63,13 @@ export default function MapLibreView({ ref, ...props }: MapViewProps): ReactNode
         layout: PATH_LAYOUT,
         paint: PATH_PAINT,
       });
-      addMarkerLayer(map);
-      showMarkers(map, markers.getState());
     });
     map.on('click', ({ point, lngLat }) => {
-      const id = topMarkerId(
-        map.queryRenderedFeatures(point).filter(({ source }) => source === MARKERS),
-      );
+      const id = markerCanvas.idAt(point);
       if (id) latest().onMarkerPress?.(id);
       else latest().onMapPress?.(lngLat.wrap());
     });
-    const unsubscribe = markers.subscribe((shown) => showMarkers(map, shown));
+    const unsubscribe = markers.subscribe((shown) => markerCanvas.show(shown));
 
     return () => {
       unsubscribe();

@@ -16,10 +16,10 @@ export async function loadPhotos({ shapes }: Drawing): Promise<Map<string, HTMLI
 export function paint(
   { size, height = size, shapes }: Drawing,
   photos?: Map<string, HTMLImageElement>,
-): ImageData {
+): HTMLCanvasElement {
   const pixels = { width: size * PIXEL_RATIO, height: height * PIXEL_RATIO };
   const canvas = Object.assign(document.createElement('canvas'), pixels);
-  const pen = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
+  const pen = canvas.getContext('2d') as CanvasRenderingContext2D;
   pen.scale(PIXEL_RATIO, PIXEL_RATIO);
   for (const shape of shapes) {
     pen.save();
@@ -28,7 +28,7 @@ export function paint(
     paintShape(pen, shape, photos);
     pen.restore();
   }
-  return pen.getImageData(0, 0, pixels.width, pixels.height);
+  return canvas;
 }
 
 function paintShape(

@@ -1,4 +1,4 @@
-/** The one layer that both maps draw markers with. */
+/** The one layer that a phone's map draws markers with, and what the web's shares with it. */
 import type { Feature, FeatureCollection, Point } from 'geojson';
 import type { Drawing, Marker } from './types';
 
