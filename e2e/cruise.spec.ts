@@ -55,11 +55,12 @@ test('three strangers drive a route: one falls behind, one loses signal', async 
   await lead.button('Start').click();
   await lead.button('Invite').click();
   const code = await lead.page.getByTestId('code').innerText();
+  const link = await lead.scanQr();
   await lead.button('Done').click();
   const cruiseId = lead.page.url().split('/').at(-1);
   const leadHeard = await listenTo(lead);
 
-  const middle = await open(ben, { at: at(200), path: `/c/${code}` });
+  const middle = await open(ben, { at: at(200), path: link });
   await middle.page.getByRole('checkbox', { name: SHOW_ME }).click();
   await middle.button('Join the cruise').click();
   const sweep = await open(cat, { at: at(0), path: '/app/routes' });
@@ -137,6 +138,9 @@ test('three strangers drive a route: one falls behind, one loses signal', async 
     );
     await middle.context.setOffline(false);
     await expect(lead.page.getByTestId('roll')).toContainText(/Lead · [\d.]+ k?m ahead/);
+    await expect(sweep.button('Regroup')).toBeHidden();
+    for (const step of ['Regroup', 'Clear the regroup point']) await middle.button(step).click();
+    await expect(sweep.text(/^Regroup in/)).toBeHidden();
     await middle.setForeground(false);
     await expect(lead.page.getByTestId('roll')).toContainText(`${ben.username}Not live`);
   });

@@ -1,7 +1,5 @@
 import { listFriendRequests } from '@car-meet-map/contract/friends';
-import readQr from 'jsqr';
 import { sql } from 'kysely';
-import sharp from 'sharp';
 import { hostMeet } from '../apps/server/test/support/meets.ts';
 import { befriend, expect, near, test } from './support/fixtures.ts';
 
@@ -9,12 +7,7 @@ test('acceptance check 8: QR friend request', async ({ server, open }) => {
   const a = await server.signUp('anna', { type: 'JDM' });
   const phoneA = await open(a, { path: '/app/friends' });
   await phoneA.button('My QR').click();
-  await expect(phoneA.page.getByRole('img', { name: 'QR code' })).toBeVisible();
-  const seen = sharp(await phoneA.page.screenshot())
-    .ensureAlpha()
-    .raw();
-  const { data, info } = await seen.toBuffer({ resolveWithObject: true });
-  const link = readQr(new Uint8ClampedArray(data), info.width, info.height).data;
+  const link = await phoneA.scanQr();
   expect(link).toBe(`${server.url}/u/${a.id}`);
 
   const phoneB = await open(undefined, { path: link });

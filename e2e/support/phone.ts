@@ -1,4 +1,6 @@
 import type { Browser, BrowserContextOptions } from '@playwright/test';
+import readQr from 'jsqr';
+import sharp from 'sharp';
 
 /** One driver's device: a browser of its own, already signed in if given a token. */
 export async function openPhone(
@@ -67,6 +69,16 @@ export async function openPhone(
       await button('Sign in').click();
       await field('Username').fill(username);
       for (const step of ['Continue', 'Skip for now', 'Not now']) await button(step).click();
+    },
+
+    /** The link that a camera would read off the screen. */
+    async scanQr() {
+      const code = await page
+        .getByRole('img', { name: 'QR code' })
+        .screenshot({ animations: 'disabled' });
+      const pixels = sharp(code).ensureAlpha().raw();
+      const { data, info } = await pixels.toBuffer({ resolveWithObject: true });
+      return readQr(new Uint8ClampedArray(data), info.width, info.height).data;
     },
 
     async tapMarker(wanted) {

@@ -238,7 +238,10 @@ test('wait-up, pauses and the regroup point reach those who may know', async () 
   server.clock.advance(MINUTE);
   assert.equal((await read(viewer, cruise)).wait_up, null);
 
-  await refused(viewer.call(setRegroup, about(cruise, { regroup_m: 500 })), 403);
+  for (const regroup_m of [100, 200, 300])
+    await viewer.call(setRegroup, about(cruise, { regroup_m }));
+  await refused(viewer.call(setRegroup, about(cruise, { regroup_m: 500 })), 429);
+  assert.equal((await read(leader, cruise)).regroup_m, 300);
   await refused(leader.call(setRegroup, about(cruise, { regroup_m: 1e12 })), 400);
   await leader.call(setRegroup, about(cruise, { regroup_m: 500.4 }));
   assert.equal((await read(viewer, cruise)).regroup_m, 500);

@@ -135,7 +135,7 @@ const ALONG = 'The regroup point must be a number of metres along the route.';
 export const setRegroup = endpoint({
   method: 'PUT',
   path: '/cruises/{cruiseId}/regroup',
-  summary: "Set the leader's regroup point, or clear it with null",
+  summary: 'Set the regroup point, or clear it with null',
   access: 'member',
   body: object({ regroup_m: number().typeError(ALONG).min(0, ALONG).nullable().defined(ALONG) }),
   reply: cruise,

@@ -5,6 +5,7 @@ import {
   type Cruise,
 } from '@car-meet-map/contract/cruises';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Confirm } from '../../session/Confirm';
 import { WriteFailure } from '../../session/feedback';
 import { useMe } from '../../session/queries';
@@ -13,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { SignOutIcon, WaitIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
 import { LiveBar } from '../presence/LiveBar';
+import { answersForGroup } from './alerts';
 import { CRUISES } from './reads';
 import { RegroupDialog } from './RegroupDialog';
 import type { Ride } from './ride';
@@ -25,6 +27,7 @@ export function CruiseButtons({ ride, cruise }: { ride: Ride; cruise: Cruise }):
   const [dialog, setDialog] = useState<'regroup' | 'leave'>();
   const close = (): void => setDialog(undefined);
   const leading = myId === cruise.leader_id;
+  const regroups = useStore(ride.roll, (roll) => answersForGroup(roll, cruise, myId));
   const params = { cruiseId: cruise.id };
 
   return (
@@ -43,10 +46,10 @@ export function CruiseButtons({ ride, cruise }: { ride: Ride; cruise: Cruise }):
           style={{ flex: 1, paddingHorizontal: 10 }}
           onPress={() => waiting.send({ params })}
         />
-        {leading && <Button compact label="Regroup" onPress={() => setDialog('regroup')} />}
+        {regroups && <Button compact label="Regroup" onPress={() => setDialog('regroup')} />}
         <Button
           compact
-          icon={leading ? undefined : SignOutIcon}
+          icon={regroups ? undefined : SignOutIcon}
           label={leading ? 'End' : 'Leave'}
           onPress={() => setDialog('leave')}
         />

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { DRIVING_TOUCH, useIsWide, useTheme } from '../../ui/theme';
 import { LocationOff } from '../presence/LocationOff';
 import { usePresenceState } from '../presence/presence-context';
+import { AT_REGROUP_M } from './alerts';
 import { useHasFinished } from './arrival';
 import { ConvoyStrip } from './ConvoyStrip';
 import type { Ride } from './ride';
@@ -19,9 +20,6 @@ import { RollCallList } from './RollCallList';
 import { MyCruiseSharing } from './ShowMeChoice';
 import { Warnings } from './Warnings';
 import { describePlace } from './wording';
-
-/** A regroup point stays up for a car that has stopped a little past it. */
-const AT_REGROUP_M = 100;
 
 interface Props {
   ride: Ride;

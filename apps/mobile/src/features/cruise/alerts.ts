@@ -8,10 +8,12 @@ import { spokenDistance } from '../guidance/wording';
 import type { Ride } from './ride';
 import { describeSplit, nameIn } from './wording';
 
+/** A car this near the regroup point, on either side, is at it. */
+export const AT_REGROUP_M = 100;
 /** The group must close up this far before another split is spoken of. */
 const TOGETHER_M = SPLIT_M / 2;
 
-/** The car in front can slow down, and the leader can set a regroup point. */
+/** The car in front and the leader: both are warned of a split, and can set a regroup point. */
 export function answersForGroup({ leadId }: RollCall, cruise: Cruise, myId: string): boolean {
   return myId === leadId || myId === cruise.leader_id;
 }
@@ -42,7 +44,7 @@ export function useSpokenAlerts(ride: Ride, cruise: Cruise, enabled: boolean): v
 
   const tellRegroup = useEffectEvent((atM: number) => {
     const aheadM = atM - (ride.navigation.guidance.getState()?.alongM ?? 0);
-    if (aheadM > 0 && myId !== cruise.leader_id) tell(`Regroup in ${distance(aheadM)}.`);
+    if (aheadM > AT_REGROUP_M) tell(`Regroup in ${distance(aheadM)}.`);
   });
   const { regroup_m } = cruise;
   useEffect(() => void (regroup_m !== null && tellRegroup(regroup_m)), [regroup_m]);

@@ -26,6 +26,14 @@ const WAIT_UPS: Limit = {
   refusal: 'The others have been asked to wait.',
 };
 
+/** Only the phones know which car is in front, so any member may. Each is spoken aloud too. */
+const REGROUPS: Limit = {
+  name: 'regroup points',
+  max: 3,
+  windowMs: MINUTE,
+  refusal: 'You have just moved the regroup point.',
+};
+
 interface About {
   caller: Caller;
   params: { cruiseId: string };
@@ -104,7 +112,9 @@ export function drivingEndpoints(context: Context): EndpointHandler[] {
 
     handle(setRegroup, (call) =>
       call.write(async (tx) => {
-        const cruise = await asLeader(tx, call);
+        const cruise = await asMember(tx, call);
+        const { userId } = call.caller;
+        if (userId !== cruise.leader_id) await limits.spend(tx, REGROUPS, userId);
         const wanted = call.body.regroup_m;
         const { distance_m } = await tx.db
           .selectFrom('cruises')
