@@ -6,6 +6,7 @@ import { parseEnv } from 'node:util';
 import { Api } from '@car-meet-map/client/api';
 import { requestCode, verifyCode } from '@car-meet-map/contract/auth';
 import { getMe } from '@car-meet-map/contract/users';
+import pg from 'pg';
 import { isOpenToOthers, readSettings, SETTING_NAMES } from '../src/cli/settings.ts';
 import { shipped } from '../src/shipped.ts';
 import { runCommand } from './support/command.ts';
@@ -91,14 +92,26 @@ test('the manual has every setting, and the example file is valid', async () => 
 });
 
 test(
-  'a second server on one Postgres database, without NATS, is warned of the first',
+  'a second server on one Postgres database, without NATS, is refused while the first one lives',
   { skip: !env.DATABASE_URL },
   async () => {
     const first = runCommand(['serve'], env);
     await first.ready();
-    const second = runCommand(['serve'], { ...env, DATA_DIR: join(env.DATA_DIR, 'elsewhere') });
-    await second.ready();
-    assert.match(second.output(), /another server seems to use this database/);
-    await Promise.all([first.stop(), second.stop()]);
+    const elsewhere = { ...env, DATA_DIR: join(env.DATA_DIR, 'elsewhere') };
+    const second = runCommand(['serve'], elsewhere);
+    assert.equal(await second.exited, 1);
+    assert.match(second.output(), /Another server is using this database/);
+    await first.stop();
+
+    // What a machine that lost power leaves behind.
+    const lingering = new pg.Client({
+      connectionString: env.DATABASE_URL,
+      application_name: 'pgboss',
+    });
+    await lingering.connect();
+    await lingering.query('select');
+    const third = runCommand(['serve'], elsewhere);
+    await third.ready();
+    await Promise.all([third.stop(), lingering.end()]);
   },
 );

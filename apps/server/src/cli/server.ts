@@ -10,6 +10,7 @@ import { ORDERS, type OrderName } from '../features/moderation/orders.ts';
 import { closeServer, listen } from '../http/listener.ts';
 import { serveMetrics } from '../http/metrics.ts';
 import { createHttpApp } from '../http/server.ts';
+import { OperatorError } from '../operator-error.ts';
 import { openCluster } from '../services/cluster/cluster.ts';
 import { acceptOrders, type CarryOut } from '../services/control.ts';
 import { startErrorReports } from '../services/error-reports.ts';
@@ -61,9 +62,10 @@ export async function startServer(
   const database = await openDatabase(locationOf(settings));
   started.defer(() => database.close());
   await refuseMixingDemoData(database.db, options.demo ?? false);
-  // Not refused, because a dead machine's connections can linger for minutes.
   if (DATABASE_URL && !NATS_URL && (await isUsedByServer(database.db))) {
-    log.warn('another server seems to use this database: stop it, or give both a NATS_URL');
+    throw new OperatorError(
+      'Another server is using this database. Stop it first, or give both a NATS_URL.',
+    );
   }
 
   const context = createContext(
