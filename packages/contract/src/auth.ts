@@ -6,13 +6,13 @@ import { me } from './users.ts';
 export const CODE_DIGITS = 6;
 
 const EMAIL = 'Enter an email address, like name@example.com.';
-export const email = typed((text) => text.trim().toLowerCase())
+const email = typed((text) => text.trim().toLowerCase())
   .max(254, EMAIL)
   .email(EMAIL)
   .required(EMAIL);
 
 const CODE = `Enter the ${CODE_DIGITS} digits from the email.`;
-export const signInCode = typed((text) => text.replace(/[\s-]/g, ''))
+const signInCode = typed((text) => text.replace(/[\s-]/g, ''))
   .matches(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE)
   .required(CODE);
 

@@ -4,7 +4,7 @@ import { id, timestamp } from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 
 /** Only the name, which their share link shows to anyone: enough to unblock the right person. */
-export const blockedDriver = object({ id, username: string().defined(), blocked_at: timestamp });
+const blockedDriver = object({ id, username: string().defined(), blocked_at: timestamp });
 export type BlockedDriver = InferType<typeof blockedDriver>;
 
 export const listBlocks = endpoint({

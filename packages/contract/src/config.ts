@@ -2,7 +2,7 @@ import { boolean, number, object, string, type InferType } from 'yup';
 import { endpoint } from './endpoint.ts';
 import { coordinates } from './fields.ts';
 
-export const serverConfig = object({
+const serverConfig = object({
   /** The base of share links and QR codes, with no trailing slash. */
   public_url: string().defined(),
   /** Whether this server runs simulated drivers. */

@@ -66,7 +66,7 @@ export function unavailable(message: string, cause: unknown): ApiError {
   return new ApiError(503, 'unavailable', message, { cause });
 }
 
-export function describeWait(seconds: number): string {
+function describeWait(seconds: number): string {
   if (seconds < 60) return `${seconds} s`;
   const minutes = Math.ceil(seconds / 60);
   return minutes < 120 ? `${minutes} min` : `${Math.ceil(minutes / 60)} h`;

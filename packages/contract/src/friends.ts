@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from './paging.ts';
 import { channel } from './socket.ts';
 import { userCard, username } from './users.ts';
 
-export const friend = userCard.shape({
+const friend = userCard.shape({
   online: boolean().defined(),
   hidden: boolean().defined(),
   last_seen: object({ ...coordinates, updated_at: timestamp })
@@ -22,7 +22,7 @@ export type Friend = InferType<typeof friend>;
 const requestState = object({ id, status: string().oneOf(['pending', 'accepted']).defined() });
 export type RequestState = InferType<typeof requestState>;
 
-export const friendRequest = object({
+const friendRequest = object({
   id,
   direction: string().oneOf(['incoming', 'outgoing']).defined(),
   user: userCard,

@@ -42,7 +42,7 @@ export function destination(from: LatLng, bearing: number, metres: number): LatL
   return { lat: Math.asin(sinLat) / RADIANS, lng: wrapLongitude(from.lng + turn / RADIANS) };
 }
 
-export function wrapLongitude(lng: number): number {
+function wrapLongitude(lng: number): number {
   return lng >= -180 && lng <= 180 ? lng : ((((lng + 180) % 360) + 360) % 360) - 180;
 }
 

@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from './paging.ts';
 import { channel } from './socket.ts';
 import { userCard } from './users.ts';
 
-export const NOTICE_TYPES = [
+const NOTICE_TYPES = [
   'rsvp',
   'comment',
   'moved',

@@ -1,7 +1,7 @@
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 import { invalid, type FieldErrors } from './errors.ts';
 
-export const MAX_NESTING = 8;
+const MAX_NESTING = 8;
 
 export function parseJson(text: string): unknown {
   try {

@@ -16,7 +16,7 @@ export const HEARTBEAT_INTERVAL_MS = 30 * SECOND;
 export const PRESENCE_EXPIRY_MS = 2 * MINUTE;
 
 /** A vaguer fix keeps the driver online and leaves the pin where it is. */
-export const MAX_ACCURACY_M = 200;
+const MAX_ACCURACY_M = 200;
 
 /** A wider box gets friends' pins, and counts for the rest. */
 export const MAX_DETAILED_BOX_M = 300_000;

@@ -6,7 +6,7 @@ import { paragraphs } from './text.ts';
 export const REPORT_KINDS = ['driver', 'meet', 'comment', 'route'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
-export const REPORT_REASONS = ['harassment', 'danger', 'privacy', 'spam', 'other'] as const;
+const REPORT_REASONS = ['harassment', 'danger', 'privacy', 'spam', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const MAX_REPORT_DETAILS = 500;

@@ -43,7 +43,6 @@ export const routeInput = planInput.shape({
   title: line(MAX_TITLE).required('Give the route a title.'),
   visibility,
 });
-export type RouteInput = InferType<typeof routeInput>;
 
 const path = object({
   type: string()
@@ -53,7 +52,7 @@ const path = object({
 });
 
 /** `depart` also follows each `stop` on the way. */
-export const TURN_KINDS = [
+const TURN_KINDS = [
   'depart',
   'straight',
   'slight_left',

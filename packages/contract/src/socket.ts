@@ -40,8 +40,6 @@ export interface ChannelMessage {
   channel: string;
 }
 
-export type EventOf<C> = C extends Channel<infer Event> ? Event : never;
-
 export function channel<Event extends object>(name: string): Channel<Event> {
   return { name, message: (event) => ({ channel: name, ...event }) };
 }

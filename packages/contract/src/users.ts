@@ -61,16 +61,9 @@ export const meInput = object({
 });
 export type MeInput = InferType<typeof meInput>;
 
-export const RELATIONSHIPS = [
-  'self',
-  'friend',
-  'request_sent',
-  'request_received',
-  'none',
-] as const;
-export type Relationship = (typeof RELATIONSHIPS)[number];
+const RELATIONSHIPS = ['self', 'friend', 'request_sent', 'request_received', 'none'] as const;
 
-export const profile = userCard.shape({
+const profile = userCard.shape({
   primary_vehicle: vehicleName.nullable().defined(),
   /** Primary first. Null where the viewer may not see the garage. */
   vehicles: array(vehicle).nullable().defined(),

@@ -8,11 +8,11 @@ import { line, typed } from './text.ts';
 export const VEHICLE_TYPES = ['JDM', 'Euro', 'Muscle', 'EV', 'Bike', 'Truck'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
 
-export const FIRST_MODEL_YEAR = 1900;
-export const MAX_VEHICLE_NAME = 40;
+const FIRST_MODEL_YEAR = 1900;
+const MAX_VEHICLE_NAME = 40;
 export const MAX_VEHICLES = 20;
-export const MAX_MODS = 12;
-export const MAX_MOD_LENGTH = 60;
+const MAX_MODS = 12;
+const MAX_MOD_LENGTH = 60;
 export const MAX_VEHICLE_PHOTOS = 6;
 
 const TYPE = `Choose a type: ${VEHICLE_TYPES.join(', ')}.`;

@@ -5,8 +5,8 @@ import { metresBetween, type LatLng } from './geometry.ts';
 import { pageOf } from './paging.ts';
 
 export const MAX_ZONES = 10;
-export const MIN_ZONE_RADIUS_M = 100;
-export const MAX_ZONE_RADIUS_M = 5000;
+const MIN_ZONE_RADIUS_M = 100;
+const MAX_ZONE_RADIUS_M = 5000;
 
 /** The circle that is kept is this many times as wide as the one that was asked for. */
 export const ZONE_GROWTH = 2;

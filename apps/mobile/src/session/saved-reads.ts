@@ -11,7 +11,7 @@ import Constants from 'expo-constants';
 import { emptyDisk, readDisk, writeDisk } from '../platform/disk';
 
 /** The only reads that reach the disk. Add none whose reply says where another person is or was. */
-export const SAVED_READS = [
+const SAVED_READS = [
   getConfig,
   getMe,
   listMyMeets,

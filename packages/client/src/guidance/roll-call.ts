@@ -4,7 +4,7 @@ import type { Standing } from './progress.ts';
 export const SPLIT_M = 800;
 
 /** `unseen` is not sharing, or not with me. The rest have a place in the order. */
-export type CarStatus = Standing['status'] | 'no_signal' | 'unseen';
+type CarStatus = Standing['status'] | 'no_signal' | 'unseen';
 
 export interface Car {
   id: string;
