@@ -27,10 +27,12 @@ export function usePresenceState<Part>(select: (state: PresenceState) => Part): 
   return useStore(usePresence().state, select);
 }
 
-/** Such as "1.2 km". Renders again only when that text changes. */
+/** Such as "1.2 km", which no line breaks. Renders again only when that text changes. */
 export function useDistanceTo(place: LatLng | null | undefined): string | undefined {
   const units = useUnits();
   return usePresenceState(({ fix }) =>
-    fix && place ? formatDistance(metresBetween(fix, place), units) : undefined,
+    fix && place
+      ? formatDistance(metresBetween(fix, place), units).replace(' ', '\u00A0')
+      : undefined,
   );
 }
