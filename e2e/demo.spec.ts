@@ -1,9 +1,10 @@
 import { join } from 'node:path';
+import { listFriends } from '@car-meet-map/contract/friends';
 import { startDemo } from '../apps/server/src/demo/demo.ts';
 import { SimulatedMailbox } from '../apps/server/src/demo/mailbox.ts';
 import { folderStore } from '../apps/server/src/services/files.ts';
 import { launchServer } from '../apps/server/test/support/launch.ts';
-import { expect, test as base } from './support/fixtures.ts';
+import { befriend, expect, test as base } from './support/fixtures.ts';
 
 const test = base.extend({
   server: [
@@ -42,4 +43,21 @@ test("a newcomer with no GPS joins the demo's cruise and rides along", async ({ 
 
   await phone.button('Roll call').click();
   await expect(phone.page.getByTestId('roll')).toContainText(/Simulated.*Lead.*You.*Sweep/);
+});
+
+test('a visitor from far away drops a pin in the demo, and picking it up ends sharing', async ({
+  server,
+  open,
+}) => {
+  const [visitor, friend] = [await server.signUp('visitor'), await server.signUp('friend')];
+  await befriend(visitor, friend);
+  const seenByFriend = async () => (await friend.call(listFriends)).items[0];
+  const phone = await open(visitor, { at: { lat: -33.87, lng: 151.21 } });
+  for (const step of ['Drop my pin', 'Go live']) await phone.button(step).click();
+  const inGothenburg = { lat: expect.closeTo(57.7, 1) };
+  await expect.poll(seenByFriend).toMatchObject({ online: true, last_seen: inGothenburg });
+
+  await phone.button('Pick it up').click();
+  await expect(phone.text("You're offline")).toBeVisible();
+  await expect.poll(seenByFriend).toMatchObject({ online: false, last_seen: inGothenburg });
 });
