@@ -35,6 +35,7 @@ try {
     deviceScaleFactor: SCALE,
     colorScheme: 'dark',
     locale: 'en-SE',
+    timezoneId: 'Europe/Stockholm',
   });
   const shots = [];
   async function shoot() {
@@ -47,21 +48,8 @@ try {
   await field('Code').fill(await printed(/Mail for .*: (\d{6})/));
   await button('Sign in').click();
   await field('Username').fill('me_driving');
-  for (const step of ['Continue', 'Skip for now', 'Use my location', 'Go live'])
+  for (const step of ['Continue', 'Skip for now', 'Use my location', 'Go live', 'No thanks'])
     await button(step).click();
-  await shoot();
-
-  await button(/drivers in view/).click();
-  await button(/_sim Simulated · JDM/)
-    .first()
-    .click();
-  await shoot();
-  await button('Close').click();
-
-  await tab('Routes');
-  await button(/^Two Shores Loop/).click();
-  await shoot();
-  await button('Back').click();
 
   await tab('Friends');
   for (const name of ['r34_sim', 'v8_sim', 'watt_sim', 'duc_sim', 'brick_sim', 'f150_sim']) {
@@ -69,10 +57,23 @@ try {
     await button('Send friend request').click();
     await button(`Navigate to ${name}`).waitFor();
   }
+  await tab('Map');
   await shoot();
 
   await page.emulateMedia({ colorScheme: 'light' });
-  await tab('Map');
+  await tab('Meets');
+  await shoot();
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await tab('Routes');
+  await button(/^Two Shores Loop/).click();
+  await shoot();
+  await button('Back').click();
+
+  await tab('Meets');
+  for (const step of [/^Harbour Lights/, 'Join the cruise', 'Ride along'])
+    await button(step).click();
+  await page.getByText(/^[2-6].. of 7$/).waitFor();
   await shoot();
 
   const [width, height] = [SCREEN.width * SCALE, SCREEN.height * SCALE];
