@@ -48,9 +48,10 @@ export async function deleteAccount(context: Context, tx: Tx, userId: string): P
 /** A meet stays only for its guests, and only with what they need to recognise it. */
 async function trimMeetsOf({ db }: Tx, hostId: string): Promise<void> {
   await sql`
-    delete from meets where host_id = ${hostId} and not exists (
-      select from guests where meet_id = meets.id and user_id <> ${hostId}
-    )`.execute(db);
+    delete from meets where host_id = ${hostId}
+      and not exists (select from rsvps where meet_id = meets.id and user_id <> ${hostId})
+      and not exists (select from meet_access where meet_id = meets.id and user_id <> ${hostId})
+  `.execute(db);
   await db
     .updateTable('meets')
     .set({ description: '', announcement: null, announced_at: null })
