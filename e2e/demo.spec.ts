@@ -7,7 +7,8 @@ import { launchServer } from '../apps/server/test/support/launch.ts';
 import { befriend, expect, test as base } from './support/fixtures.ts';
 
 const test = base.extend({
-  server: [
+  server: ({ demoServer }, provide) => provide(demoServer),
+  demoServer: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
       const mailbox = new SimulatedMailbox({ send: async (mail) => server.mails.push(mail) });

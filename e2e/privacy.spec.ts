@@ -128,6 +128,7 @@ test('a meet, a comment and a route are each reported from their screen', async 
     for (const step of steps) await phone.button(step).click();
     await choose(phone, 'Racing or danger');
     for (const step of ['Send report', 'Done']) await phone.button(step).click();
+    await expect(phone.page).not.toHaveURL(/report/);
   }
   await report('Report this meet');
   await report(`Report this comment by ${host.username}`);

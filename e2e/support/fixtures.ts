@@ -8,18 +8,28 @@ export { expect };
 export { befriend } from '../../apps/server/test/support/launch.ts';
 
 export const test = base.extend({
-  server: [
+  running: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
-      const server = await launchServer({
-        TERMS_URL: 'http://127.0.0.1/terms',
-        PRIVACY_URL: 'http://127.0.0.1/privacy',
-      });
-      await provide(server);
-      await server.stop();
+      const running = {};
+      await provide(running);
+      await running.server?.stop();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
+
+  /** One for each file, so that what a test finds there does not depend on which files ran first. */
+  async server({ running }, provide, { file }) {
+    if (running.file !== file) {
+      await running.server?.stop();
+      running.file = file;
+      running.server = await launchServer({
+        TERMS_URL: 'http://127.0.0.1/terms',
+        PRIVACY_URL: 'http://127.0.0.1/privacy',
+      });
+    }
+    await provide(running.server);
+  },
 
   /** Opens the app as a user, or signed out. Any uncaught error in it fails the test. */
   async open({ browser, server }, provide) {
