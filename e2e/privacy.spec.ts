@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { startCruise } from '@car-meet-map/contract/cruises';
 import { listFriends } from '@car-meet-map/contract/friends';
 import { listMyMeets } from '@car-meet-map/contract/meets';
 import { createRoute, getRoute } from '@car-meet-map/contract/routes';
-import { getMe, getProfile } from '@car-meet-map/contract/users';
+import { getMe, getProfile, updateMe } from '@car-meet-map/contract/users';
 import { addZone } from '@car-meet-map/contract/zones';
 import { strFromU8, unzipSync } from 'fflate';
 import { comment, hostMeet } from '../apps/server/test/support/meets.ts';
@@ -52,6 +53,25 @@ test('first going live offers a zone, which hides the pin until the driver leave
     await phone.button(step).click();
   }
   await expect.poll(map.pinIds).toEqual([anna.id]);
+});
+
+test('the live phone says who sees me, also when another device changed that', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  const [phone, laptop] = [await open(user, { at: HOME }), await server.signIn(user.email)];
+  await phone.button('Go live').click();
+  await expect(phone.text('Friends only')).toBeVisible();
+
+  const body = { title: 'Commute', visibility: 'friends', stops: [near(-2, -1), near(-1, -1)] };
+  const route = await laptop.call(createRoute, { body });
+  await laptop.call(startCruise, { body: { route_id: route.id, show_to_members: true } });
+  await expect(phone.text('Friends and your cruise')).toBeVisible();
+  await laptop.call(updateMe, { body: { visibility: 'everyone' } });
+  await expect(phone.text('Everyone can see you')).toBeVisible();
+  await laptop.call(addZone, { body: { ...HOME, radius_m: 200 } });
+  await expect(phone.text('In a privacy zone')).toBeVisible();
 });
 
 test('a route that starts in a zone is saved only after a warning', async ({ server, open }) => {

@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { endpoint } from './endpoint.ts';
 import { id, timestamp } from './fields.ts';
+import { channel } from './socket.ts';
 import { line, typed } from './text.ts';
 import { vehicle, vehicleName, vehicleType } from './vehicles.ts';
 import { zone } from './zones.ts';
@@ -46,6 +47,9 @@ export const me = userCard.shape({
   created_at: timestamp,
 });
 export type Me = InferType<typeof me>;
+
+/** Who may see me, or where, was changed. Each of my devices hears it, since any may be the live one. */
+export const accountChannel = channel<{ event: 'CHANGED' }>('account');
 
 const YES_OR_NO = 'This must be true or false.';
 const yesOrNo = boolean().typeError(YES_OR_NO).nonNullable(YES_OR_NO);

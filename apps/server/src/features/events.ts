@@ -1,4 +1,5 @@
 import type { ChannelMessage } from '@car-meet-map/contract/socket';
+import { accountChannel } from '@car-meet-map/contract/users';
 import type { Tx } from '../db/transaction.ts';
 import { topic } from '../services/bus.ts';
 import type { Context } from './context.ts';
@@ -28,4 +29,8 @@ export function tellUsers(
   message: ChannelMessage,
 ): void {
   tx.afterCommit(() => bus.publish(messageForUsers, { userIds, message }));
+}
+
+export function tellOwnDevices(context: Context, tx: Tx, userId: string): void {
+  tellUsers(context, tx, [userId], accountChannel.message({ event: 'CHANGED' }));
 }

@@ -1,8 +1,11 @@
+import { listCruises } from '@car-meet-map/contract/cruises';
 import { metresBetween, type LatLng } from '@car-meet-map/contract/geometry';
+import { accountChannel, getMe } from '@car-meet-map/contract/users';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../session/account';
 import { useMe } from '../../session/queries';
+import { useRefreshOn } from '../../session/refresh';
 import { useUnits } from '../../session/units';
 import { formatDistance } from '../../ui/format';
 import { Presence, type PresenceState } from './presence';
@@ -14,6 +17,7 @@ export function PresenceProvider({ children }: { children: ReactNode }): ReactNo
   const { socket } = useAccount();
   const [presence] = useState(() => new Presence(socket));
   const { visibility, zones } = useMe();
+  useRefreshOn(accountChannel, () => [getMe, listCruises]);
   useEffect(() => presence.run(), [presence]);
   useEffect(() => presence.setPrivacy({ visibility, zones }), [presence, visibility, zones]);
   return <PresenceContext value={presence}>{children}</PresenceContext>;

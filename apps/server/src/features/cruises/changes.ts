@@ -1,12 +1,23 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Tx } from '../../db/transaction.ts';
 import type { Context } from '../context.ts';
+import { tellOwnDevices } from '../events.ts';
 import { announceMeetChange } from '../meets/rooms.ts';
 import { announceCruiseChange } from './rooms.ts';
 
 /** Every change starts here, so that racing changes take turns and see each other. */
 export async function lockCruise(tx: Tx, cruiseId: string): Promise<void> {
   await tx.db.selectFrom('cruises').select('id').where('id', '=', cruiseId).forUpdate().execute();
+}
+
+export function announceMemberChange(
+  context: Context,
+  tx: Tx,
+  cruiseId: string,
+  userId: string,
+): void {
+  announceCruiseChange(context, tx, cruiseId);
+  tellOwnDevices(context, tx, userId);
 }
 
 /** Takes a driver out of some cruises: for good if `removed`, and otherwise as if they had left. */
@@ -26,7 +37,9 @@ export async function takeOutOfCruises(
         .where(isEntry)
         .returning('cruise_id')
     : tx.db.deleteFrom('cruise_members').where(isEntry).returning('cruise_id');
-  for (const { cruise_id } of await change.execute()) announceCruiseChange(context, tx, cruise_id);
+  for (const { cruise_id } of await change.execute()) {
+    announceMemberChange(context, tx, cruise_id, userId);
+  }
 }
 
 export async function endCruises(

@@ -14,7 +14,7 @@ import type { Tx } from '../../db/transaction.ts';
 import type { Limit } from '../../services/limits.ts';
 import type { Context } from '../context.ts';
 import { handle, type Caller, type EndpointHandler } from '../feature.ts';
-import { endCruises, lockCruise } from './changes.ts';
+import { announceMemberChange, endCruises, lockCruise, takeOutOfCruises } from './changes.ts';
 import { readCruise, type CruiseRow } from './read.ts';
 import { announceCruiseChange } from './rooms.ts';
 
@@ -69,7 +69,7 @@ export function drivingEndpoints(context: Context): EndpointHandler[] {
       .where('cruise_id', '=', cruiseId)
       .where('user_id', '=', userId)
       .execute();
-    announceCruiseChange(context, tx, cruiseId);
+    announceMemberChange(context, tx, cruiseId, userId);
   }
 
   async function changeOwnEntry(
@@ -87,12 +87,7 @@ export function drivingEndpoints(context: Context): EndpointHandler[] {
     if (leader_id === call.caller.userId) {
       throw conflict('The leader cannot leave. End the cruise instead.');
     }
-    await tx.db
-      .deleteFrom('cruise_members')
-      .where('cruise_id', '=', id)
-      .where('user_id', '=', call.caller.userId)
-      .execute();
-    announceCruiseChange(context, tx, id);
+    await takeOutOfCruises(context, tx, call.caller.userId, sql`id = ${id}`, { removed: false });
   }
 
   return [

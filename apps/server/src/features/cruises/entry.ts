@@ -22,9 +22,8 @@ import { lockMeet, stillOn } from '../meets/lock.ts';
 import { requireMeet } from '../meets/read.ts';
 import { announceMeetChange } from '../meets/rooms.ts';
 import { readRoute } from '../routes/read.ts';
-import { endCruises, lockCruise } from './changes.ts';
+import { announceMemberChange, endCruises, lockCruise } from './changes.ts';
 import { memberCount, readCruise, type CruiseRow } from './read.ts';
-import { announceCruiseChange } from './rooms.ts';
 
 const STARTS: Limit = {
   name: 'cruises started',
@@ -77,7 +76,7 @@ export function cruiseEntryEndpoints(context: Context): EndpointHandler[] {
           : entry.doUpdateSet({ show_to_members: show });
       })
       .execute();
-    announceCruiseChange(context, tx, cruiseId);
+    announceMemberChange(context, tx, cruiseId, userId);
     return readCruise(tx.db, userId, cruiseId, clock.now());
   }
 
