@@ -51,6 +51,11 @@ export function isAmong(column: string, ids: Expression<unknown>): RawBuilder<bo
   return sql`${sql.ref(column)} = any(array(${ids}))`;
 }
 
+/** Follows `=`. Unlike `in`, it takes one parameter, and an empty list. */
+export function anyOf(ids: readonly string[]): RawBuilder<string> {
+  return sql`any(${ids}::uuid[])`;
+}
+
 export function friendIdsOf(userId: string): RawBuilder<string> {
   return sql`select friend_id from friends where user_id = ${userId}`;
 }

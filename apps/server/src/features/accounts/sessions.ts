@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@car-meet-map/contract/time';
-import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Db } from '../../db/schema.ts';
 import { lock, type Tx } from '../../db/transaction.ts';
 import { fromNow } from '../../services/clock.ts';
@@ -63,7 +63,7 @@ export async function endedAmong(db: Db, sessionIds: string[]): Promise<Set<stri
   const current = await db
     .selectFrom('sessions')
     .select('id')
-    .where('id', '=', sql<string>`any(${sessionIds}::uuid[])`)
+    .where('id', '=', anyOf(sessionIds))
     .execute();
   return new Set(sessionIds).difference(new Set(current.map(({ id }) => id)));
 }

@@ -18,9 +18,10 @@ export async function separate(
     .select(['meet_id', 'user_id'])
     .where(sql<boolean>`(host_id, user_id) in ${eitherWay}`)
     .execute();
-  for (const { meet_id, user_id } of visits) {
-    await (user_id === blockedId ? shutOut : dropGuest)(context, tx, meet_id, user_id);
-  }
+  const visitedBy = (guestId: string): string[] =>
+    visits.filter(({ user_id }) => user_id === guestId).map(({ meet_id }) => meet_id);
+  await shutOut(context, tx, visitedBy(blockedId), blockedId);
+  await dropGuest(context, tx, visitedBy(blockerId), blockerId);
   await takeOutOfCruises(context, tx, blockedId, sql`leader_id = ${blockerId}`, { removed: true });
   await takeOutOfCruises(context, tx, blockerId, sql`leader_id = ${blockedId}`, { removed: false });
   await sql`delete from notices where (user_id, actor_id) in ${eitherWay}`.execute(tx.db);

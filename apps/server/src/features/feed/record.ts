@@ -1,6 +1,7 @@
 import type { FeedItem } from '@car-meet-map/contract/feed';
 import { HOUR } from '@car-meet-map/contract/time';
 import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Db } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
 import { fromNow, type Clock } from '../../services/clock.ts';
@@ -31,10 +32,11 @@ export async function recordActivity(
     .execute();
 }
 
-export async function forgetJoining(tx: Tx, userId: string, meetId: string): Promise<void> {
+export async function forgetJoining(tx: Tx, userId: string, meetIds: string[]): Promise<void> {
   await tx.db
     .deleteFrom('activities')
-    .where((eb) => eb.and({ kind: 'meet_joined', actor_id: userId, meet_id: meetId }))
+    .where((eb) => eb.and({ kind: 'meet_joined', actor_id: userId }))
+    .where('meet_id', '=', anyOf(meetIds))
     .execute();
 }
 
@@ -43,7 +45,7 @@ export async function recordComingOnline(db: Db, clock: Clock, userIds: string[]
   await sql`
     insert into activities (kind, actor_id, while_hidden, created_at)
     select 'friend_online', id, false, ${clock.now()} from users
-    where id = any(${userIds}::uuid[]) and visibility <> 'hidden' and not exists (
+    where id = ${anyOf(userIds)} and visibility <> 'hidden' and not exists (
       select from activities
       where actor_id = users.id and kind = 'friend_online'
         and created_at > ${fromNow(clock, -ONLINE_ITEM_EVERY_MS)}

@@ -8,7 +8,7 @@ import { handle, type EndpointHandler } from '../feature.ts';
 import { recordActivity } from '../feed/record.ts';
 import { tryJoinCode, wrongJoinCode } from '../join-codes.ts';
 import { notify } from '../notices/notify.ts';
-import { changeMeet, newMeetCode } from './changes.ts';
+import { changeMeets, newMeetCode } from './changes.ts';
 import { lockOwnMeet, stillOn } from './lock.ts';
 import { isOnAt, readMeet } from './read.ts';
 
@@ -48,7 +48,7 @@ export function admissionEndpoints(context: Context): EndpointHandler[] {
         const meet = stillOn(await lockOwnMeet(context, tx, userId, meetId));
         if (!meet.is_private) throw conflict('A public meet has no code.');
         const join_code = await newMeetCode(tx);
-        await changeMeet(context, tx, meetId, { join_code });
+        await changeMeets(context, tx, [meetId], { join_code });
         return { ...meet, join_code };
       }),
     ),

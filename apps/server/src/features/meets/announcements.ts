@@ -1,8 +1,8 @@
 import { announce, seeAnnouncement } from '@car-meet-map/contract/meets';
 import type { Context } from '../context.ts';
 import { handle, type EndpointHandler } from '../feature.ts';
-import { retractNotices } from '../notices/notify.ts';
-import { changeMeet, tellGuests } from './changes.ts';
+import { notifyGuests, retractNotices } from '../notices/notify.ts';
+import { changeMeets } from './changes.ts';
 import { lockMeet, lockOwnMeet, stillOn } from './lock.ts';
 import { readMeet } from './read.ts';
 import { announceMeetChange } from './rooms.ts';
@@ -15,12 +15,13 @@ export function announcementEndpoints(context: Context): EndpointHandler[] {
         const meet = stillOn(await lockOwnMeet(context, tx, userId, meetId));
         // A retry must not buzz every guest again.
         if (body === (meet.announcement?.body ?? '')) return meet;
-        await changeMeet(context, tx, meetId, {
+        await changeMeets(context, tx, [meetId], {
           announcement: body || null,
           announced_at: body ? clock.now() : null,
         });
-        if (body) await tellGuests(context, tx, meet, 'announcement');
-        else await retractNotices(tx, meetId, 'announcement');
+        if (body)
+          await notifyGuests(context, tx, [meetId], { type: 'announcement', actor_id: userId });
+        else await retractNotices(tx, [meetId], 'announcement');
         return readMeet(tx.db, userId, meetId, clock.now());
       }),
     ),

@@ -1,28 +1,28 @@
 /** The steps that several of the host's tools, and an operator's, are made of. */
-import type { NoticeType } from '@car-meet-map/contract/notices';
 import { sql, type Updateable } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Schema } from '../../db/schema.ts';
 import type { Tx } from '../../db/transaction.ts';
 import type { Context } from '../context.ts';
 import { newJoinCode } from '../join-codes.ts';
-import { notify, retractNotices } from '../notices/notify.ts';
+import { notifyGuests, retractNotices } from '../notices/notify.ts';
 import { isOnAt, wasOnAtLastSweep } from './read.ts';
 import { announceMeetChange, tellRoom } from './rooms.ts';
 
-export async function changeMeet(
+export async function changeMeets(
   context: Context,
   tx: Tx,
-  meetId: string,
+  meetIds: string[],
   changes: Updateable<Schema['meets']>,
 ): Promise<void> {
   await tx.db
     .updateTable('meets')
     .set((eb) => ({ ...changes, revision: eb('revision', '+', 1) }))
-    .where('id', '=', meetId)
+    .where('id', '=', anyOf(meetIds))
     .execute();
   // An invitation shows the current code, so it must not outlive the one it was sent with.
-  if (changes.join_code !== undefined) await retractNotices(tx, meetId, 'invitation');
-  announceMeetChange(context, tx, meetId);
+  if (changes.join_code !== undefined) await retractNotices(tx, meetIds, 'invitation');
+  for (const meetId of meetIds) announceMeetChange(context, tx, meetId);
 }
 
 export function newMeetCode(tx: Tx): Promise<string> {
@@ -30,22 +30,10 @@ export function newMeetCode(tx: Tx): Promise<string> {
   return newJoinCode(tx, (code) => taken.where('join_code', '=', code).executeTakeFirst());
 }
 
-/** Replaces any earlier notice of the same type. */
-export async function tellGuests(
-  context: Context,
-  tx: Tx,
-  { id, host_id }: { id: string; host_id: string | null },
-  type: NoticeType,
-): Promise<void> {
-  await retractNotices(tx, id, type);
-  const guests = sql`(select user_id from guests where meet_id = ${id})`;
-  await notify(context, tx, guests, { type, meet_id: id, actor_id: host_id });
-}
-
-/** For a meet that turns private. */
-export async function admitThoseWhoAnswered(tx: Tx, meetId: string): Promise<void> {
+/** For meets that turn private. */
+export async function admitThoseWhoAnswered(tx: Tx, meetIds: string[]): Promise<void> {
   await sql`
-    insert into meet_access select meet_id, user_id from rsvps where meet_id = ${meetId}
+    insert into meet_access select meet_id, user_id from rsvps where meet_id = ${anyOf(meetIds)}
     on conflict do nothing
   `.execute(tx.db);
 }
@@ -53,11 +41,12 @@ export async function admitThoseWhoAnswered(tx: Tx, meetId: string): Promise<voi
 export async function callOff(
   context: Context,
   tx: Tx,
-  meet: { id: string; host_id: string | null },
+  meetIds: string[],
+  actor_id: string | null,
 ): Promise<void> {
-  await changeMeet(context, tx, meet.id, { status: 'cancelled' });
-  await retractNotices(tx, meet.id, 'invitation');
-  await tellGuests(context, tx, meet, 'cancelled');
+  await changeMeets(context, tx, meetIds, { status: 'cancelled' });
+  await retractNotices(tx, meetIds, 'invitation');
+  await notifyGuests(context, tx, meetIds, { type: 'cancelled', actor_id });
 }
 
 /** Before an account is deleted. From then on only their guests can see its meets. */
@@ -68,12 +57,17 @@ export async function cancelMeetsOf(context: Context, tx: Tx, hostId: string): P
     .where('host_id', '=', hostId)
     .forNoKeyUpdate()
     .execute();
-  for (const { id, on } of meets) {
-    await admitThoseWhoAnswered(tx, id);
-    await changeMeet(context, tx, id, { is_private: true, join_code: null });
-    // With no actor, the notice outlives the account.
-    if (on) await callOff(context, tx, { id, host_id: null });
-  }
+  const all = meets.map(({ id }) => id);
+  const stillOn = meets.filter(({ on }) => on).map(({ id }) => id);
+  await admitThoseWhoAnswered(tx, all);
+  await changeMeets(context, tx, all, { is_private: true, join_code: null });
+  // With no actor, a cancellation's notice outlives the account.
+  await callOff(context, tx, stillOn, null);
+  await tx.db
+    .updateTable('notices')
+    .set({ actor_id: null })
+    .where((eb) => eb.and({ actor_id: hostId, type: 'cancelled' }))
+    .execute();
 }
 
 /** For an operator. Returns whether there was such a meet. */

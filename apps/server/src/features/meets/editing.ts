@@ -10,9 +10,10 @@ import type { Limit } from '../../services/limits.ts';
 import type { Context } from '../context.ts';
 import { handle, type EndpointHandler } from '../feature.ts';
 import { recordActivity } from '../feed/record.ts';
+import { notifyGuests } from '../notices/notify.ts';
 import { nameSpots, timeZoneAt } from '../places/names.ts';
 import { readRoute } from '../routes/read.ts';
-import { admitThoseWhoAnswered, callOff, changeMeet, newMeetCode, tellGuests } from './changes.ts';
+import { admitThoseWhoAnswered, callOff, changeMeets, newMeetCode } from './changes.ts';
 import { lockOwnMeet, stillOn } from './lock.ts';
 import { readMeet, type MeetRow } from './read.ts';
 import { settleTimes } from './times.ts';
@@ -91,8 +92,8 @@ async function edit(
   await checkRoute(tx, meet.host_id ?? '', input.route_id);
 
   const privacyChanged = is_private !== meet.is_private;
-  if (privacyChanged && is_private) await admitThoseWhoAnswered(tx, meet.id);
-  await changeMeet(context, tx, meet.id, {
+  if (privacyChanged && is_private) await admitThoseWhoAnswered(tx, [meet.id]);
+  await changeMeets(context, tx, [meet.id], {
     ...place,
     ...times,
     title,
@@ -104,9 +105,10 @@ async function edit(
     ...(privacyChanged && { join_code: is_private ? await newMeetCode(tx) : null }),
   });
 
-  if (moved) await tellGuests(context, tx, meet, 'moved');
+  const actor_id = meet.host_id;
+  if (moved) await notifyGuests(context, tx, [meet.id], { type: 'moved', actor_id });
   if (+times.starts_at !== +meet.starts_at || +times.ends_at !== +meet.ends_at) {
-    await tellGuests(context, tx, meet, 'rescheduled');
+    await notifyGuests(context, tx, [meet.id], { type: 'rescheduled', actor_id });
   }
 }
 
@@ -129,8 +131,8 @@ export function meetEditingEndpoints(context: Context): EndpointHandler[] {
 
     handle(cancelMeet, ({ caller: { userId }, params: { meetId }, write }) =>
       write(async (tx) => {
-        const meet = await lockOwnMeet(context, tx, userId, meetId);
-        await callOff(context, tx, stillOn(meet));
+        const meet = stillOn(await lockOwnMeet(context, tx, userId, meetId));
+        await callOff(context, tx, [meetId], userId);
         return { ...meet, status: 'cancelled' as const };
       }),
     ),

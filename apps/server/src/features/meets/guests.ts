@@ -7,6 +7,7 @@ import {
   type RsvpState,
 } from '@car-meet-map/contract/meets';
 import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import { fetchPage } from '../../db/paging.ts';
 import type { Tx } from '../../db/transaction.ts';
 import { cardColumn, flattenCard } from '../../db/user-card.ts';
@@ -20,6 +21,15 @@ import { lockMeet, lockOwnMeet, stillOn } from './lock.ts';
 import { readMeet, requireMeet, type MeetRow } from './read.ts';
 import { announceMeetChange, tellRoom } from './rooms.ts';
 
+async function withdrawAnswers(tx: Tx, meetIds: string[], userId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('rsvps')
+    .where('meet_id', '=', anyOf(meetIds))
+    .where('user_id', '=', userId)
+    .execute();
+  await forgetJoining(tx, userId, meetIds);
+}
+
 async function saveAnswer(
   context: Context,
   tx: Tx,
@@ -27,13 +37,7 @@ async function saveAnswer(
   state: RsvpState,
 ): Promise<void> {
   const { meet_id, user_id: actor_id } = guest;
-  if (state === 'none') {
-    await tx.db
-      .deleteFrom('rsvps')
-      .where((eb) => eb.and(guest))
-      .execute();
-    return forgetJoining(tx, actor_id, meet_id);
-  }
+  if (state === 'none') return withdrawAnswers(tx, [meet_id], actor_id);
   const answer = { state, updated_at: context.clock.now() };
   await tx.db
     .insertInto('rsvps')
@@ -44,33 +48,33 @@ async function saveAnswer(
     await recordActivity(context, tx, { kind: 'meet_joined', actor_id, meet_id });
 }
 
-/** Takes away their answer and their access. */
+/** Takes away their answers and their access. */
 export async function dropGuest(
   context: Context,
   tx: Tx,
-  meetId: string,
+  meetIds: string[],
   userId: string,
 ): Promise<void> {
-  const guest = { meet_id: meetId, user_id: userId };
-  await saveAnswer(context, tx, guest, 'none');
+  await withdrawAnswers(tx, meetIds, userId);
   await tx.db
     .deleteFrom('meet_access')
-    .where((eb) => eb.and(guest))
+    .where('meet_id', '=', anyOf(meetIds))
+    .where('user_id', '=', userId)
     .execute();
-  announceMeetChange(context, tx, meetId);
+  for (const meetId of meetIds) announceMeetChange(context, tx, meetId);
 }
 
-/** The same, for good, and with their place in the meet's cruise, where they see the guests' pins. */
+/** The same, for good, and with their place in the meets' cruises, where they see the guests' pins. */
 export async function shutOut(
   context: Context,
   tx: Tx,
-  meetId: string,
+  meetIds: string[],
   userId: string,
 ): Promise<void> {
-  await dropGuest(context, tx, meetId, userId);
-  await takeOutOfCruises(context, tx, userId, sql`meet_id = ${meetId}`, { removed: true });
+  await dropGuest(context, tx, meetIds, userId);
+  await takeOutOfCruises(context, tx, userId, sql`meet_id = ${anyOf(meetIds)}`, { removed: true });
   await sql`
-    insert into removed_guests select ${meetId}, id from users where id = ${userId}
+    insert into removed_guests select unnest(${meetIds}::uuid[]), id from users where id = ${userId}
     on conflict do nothing
   `.execute(tx.db);
 }
@@ -125,7 +129,7 @@ export function guestEndpoints(context: Context): EndpointHandler[] {
       write(async (tx) => {
         await lockOwnMeet(context, tx, caller.userId, meetId);
         if (userId === caller.userId) throw forbidden('A host stays until the meet is cancelled.');
-        await shutOut(context, tx, meetId, userId);
+        await shutOut(context, tx, [meetId], userId);
         await recount(tx, caller.userId, meetId);
       }),
     ),

@@ -1,5 +1,6 @@
 import { MINUTE } from '@car-meet-map/contract/time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Tx } from '../../db/transaction.ts';
 import type { Job } from '../../services/jobs.ts';
 import type { Context } from '../context.ts';
@@ -8,8 +9,6 @@ import { payloadOf } from './wording.ts';
 
 const RETRIES = 3;
 const RECEIPTS_READY_AFTER_MS = 15 * MINUTE;
-
-const anyOf = (ids: string[]): RawBuilder<string> => sql`any(${ids}::uuid[])`;
 
 export async function queuePushes(
   context: Context,

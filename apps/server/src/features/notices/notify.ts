@@ -1,6 +1,7 @@
 import { noticesChannel, type NoticeType } from '@car-meet-map/contract/notices';
 import { MINUTE } from '@car-meet-map/contract/time';
 import { sql, type Expression } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import { lock, type Tx } from '../../db/transaction.ts';
 import { mayReceiveNotice } from '../../policy/notices.ts';
 import { fromNow } from '../../services/clock.ts';
@@ -23,24 +24,48 @@ export interface NoticeSubject {
 type Recipients = string[] | Expression<unknown>;
 
 /** Puts a notice in each inbox that may have it, and queues its pushes, in the caller's commit. */
-export async function notify(
+export function notify(
   context: Context,
   tx: Tx,
   recipients: Recipients,
-  subject: NoticeSubject,
-  pushAt = context.clock.now(),
+  { meet_id, ...subject }: NoticeSubject,
+  pushAt?: Date,
 ): Promise<void> {
-  const { type, actor_id = null, meet_id = null, comment_id = null, ping_id = null } = subject;
   const userIds = Array.isArray(recipients)
     ? sql`(select unnest(${recipients}::uuid[]))`
     : recipients;
+  const inboxes = sql`select id, ${meet_id ?? null}::uuid from users where id in ${userIds}`;
+  return post(context, tx, inboxes, subject, pushAt);
+}
+
+/** Replaces any earlier notice of the same type. */
+export async function notifyGuests(
+  context: Context,
+  tx: Tx,
+  meetIds: string[],
+  subject: Pick<NoticeSubject, 'type' | 'actor_id'>,
+): Promise<void> {
+  await retractNotices(tx, meetIds, subject.type);
+  const inboxes = sql`select user_id, meet_id from guests where meet_id = ${anyOf(meetIds)}`;
+  await post(context, tx, inboxes, subject);
+}
+
+/** `inboxes` selects each recipient, and the meet that their notice is about. */
+async function post(
+  context: Context,
+  tx: Tx,
+  inboxes: Expression<unknown>,
+  subject: Omit<NoticeSubject, 'meet_id'>,
+  pushAt = context.clock.now(),
+): Promise<void> {
+  const { type, actor_id = null, comment_id = null, ping_id = null } = subject;
   const { rows } = await sql<{ id: string; user_id: string }>`
-    insert into notices (user_id, type, actor_id, meet_id, comment_id, ping_id, push_at, created_at)
+    insert into notices (user_id, meet_id, type, actor_id, comment_id, ping_id, push_at, created_at)
     select notices.* from (
-      select id as user_id, ${type}::text as type, ${actor_id}::uuid as actor_id,
-        ${meet_id}::uuid as meet_id, ${comment_id}::uuid, ${ping_id}::uuid,
+      select user_id, meet_id, ${type}::text as type, ${actor_id}::uuid as actor_id,
+        ${comment_id}::uuid, ${ping_id}::uuid,
         ${pushAt}::timestamptz, ${context.clock.now()}::timestamptz
-      from users where id in ${userIds} and id is distinct from ${actor_id}
+      from (${inboxes}) as inboxes (user_id, meet_id) where user_id is distinct from ${actor_id}
     ) as notices
     left join meets on meets.id = notices.meet_id
     where ${mayReceiveNotice}
@@ -92,11 +117,11 @@ export async function notifyGently(
   refreshInboxes(context, tx, [userId], type);
 }
 
-/** Takes back a meet's notices that a newer fact has made untrue, with their unsent pushes. */
-export async function retractNotices(tx: Tx, meetId: string, type: NoticeType): Promise<void> {
+/** Takes back meets' notices that a newer fact has made untrue, with their unsent pushes. */
+export async function retractNotices(tx: Tx, meetIds: string[], type: NoticeType): Promise<void> {
   await tx.db
     .deleteFrom('notices')
-    .where('meet_id', '=', meetId)
+    .where('meet_id', '=', anyOf(meetIds))
     .where('type', '=', type)
     .execute();
 }

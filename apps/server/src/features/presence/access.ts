@@ -1,5 +1,5 @@
 import type { PinCard } from '@car-meet-map/contract/presence';
-import { sql } from 'kysely';
+import { anyOf } from '../../db/conditions.ts';
 import type { Db } from '../../db/schema.ts';
 import { cardColumn } from '../../db/user-card.ts';
 import { Audience, audienceFacts } from '../../policy/audience.ts';
@@ -19,7 +19,7 @@ export async function loadAccess(db: Db, userIds: string[]): Promise<Map<string,
     .selectFrom('users')
     .innerJoin('presence', 'presence.user_id', 'users.id')
     .select([cardColumn, audienceFacts.as('facts'), 'epoch', 'erasures'])
-    .where('users.id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .where('users.id', '=', anyOf(userIds))
     .execute();
   return new Map(
     rows.map(({ card: { id, ...card }, facts, ...counts }) => [
