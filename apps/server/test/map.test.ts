@@ -1,30 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getConfig } from '@car-meet-map/contract/config';
-import { VectorTile } from '@mapbox/vector-tile';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { PbfReader } from 'pbf';
 import sharp from 'sharp';
 import { mapConfig } from '../src/features/map/feature.ts';
 import { BUNDLED } from '../src/geo/bundled.ts';
 import { startTestServer } from './support/server.ts';
+import { openMap } from './support/tiles.ts';
 
 const server = await startTestServer();
 const { map } = await server.anonymous.call(getConfig);
-const style = await (await fetch(server.url + map.styles.dark)).json();
-
-function tileOf(source, z, lat, lng) {
-  const x = ((lng + 180) / 360) * 2 ** z;
-  const y = ((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2) * 2 ** z;
-  const url = style.sources[source].tiles[0].replace(
-    '{z}/{x}/{y}',
-    [z, x, y].map(Math.floor).join('/'),
-  );
-  return { fetching: fetch(url).then((reply) => reply.bytes()), across: x % 1, down: y % 1 };
-}
-
-const layersAt = async (...at) =>
-  new VectorTile(new PbfReader(await tileOf(...at).fetching)).layers;
+const { style, tileOf, layersAt } = await openMap(server);
 
 test('both styles are valid, and credit OpenStreetMap', async () => {
   for (const path of Object.values(map.styles)) {

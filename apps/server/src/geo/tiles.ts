@@ -9,10 +9,11 @@ export const MIN_REGION_ZOOM = 7;
 export const TERRAIN_TILE_PIXELS = 256;
 export const TILE_FORMAT = { version: 2, extent: 4096 };
 
-export type StreetLayer = RoadClass | 'ground' | 'water' | 'park' | 'building' | 'town';
+export type StreetLayer = RoadClass | 'sea' | 'ground' | 'water' | 'park' | 'building' | 'town';
 
 /** The layers of a street tile, and the zoom from which each is in it. */
 export const LAYER_MIN_ZOOM: Record<StreetLayer, number> = {
+  sea: MIN_REGION_ZOOM,
   ground: MIN_REGION_ZOOM,
   water: MIN_REGION_ZOOM,
   highway: MIN_REGION_ZOOM,

@@ -9,6 +9,7 @@ import { runCommand } from '../support/command.ts';
 import { eventually, refused } from '../support/expect.ts';
 import { recordAndImport } from '../support/gpx.ts';
 import { startTestServer } from '../support/server.ts';
+import { openMap } from '../support/tiles.ts';
 
 const folder = process.env.TEST_GEO_DIR;
 assert.ok(folder, 'Set TEST_GEO_DIR to the folder of map extracts.');
@@ -91,6 +92,18 @@ test('recorded drives in the mountains and the city are followed', async () => {
       share >= 0.95 && lengthRatio < 1.15,
       `seed ${seed}: ${share} followed, ${lengthRatio} as long`,
     );
+  }
+});
+
+test('harbours are sea, and the streets beside them are on land', async () => {
+  const { fillAt } = await openMap(server);
+  for (const [name, lat, lng, fill] of [
+    ["Monaco's Port Hercule", 43.7352, 7.4245, 'sea'],
+    ['Monaco-Ville', 43.7311, 7.4212, 'ground'],
+    ["Baltimore's harbour, off Fells Point", 39.2772, -76.585, 'sea'],
+    ['Locust Point', 39.2655, -76.5855, 'ground'],
+  ]) {
+    assert.equal(await fillAt(lat, lng), fill, name);
   }
 });
 

@@ -102,6 +102,7 @@ function groundLayers(colors: Palette): object[] {
   return [
     { id: 'ocean', type: 'background', paint: { 'background-color': colors.water } },
     fill('world', 'land', colors.land),
+    fill('streets', 'sea', colors.water),
     fill('streets', 'ground', colors.land),
     fill('streets', 'park', colors.park),
     {

@@ -3,6 +3,7 @@ import { boundsOf, toPosition } from '@car-meet-map/contract/paths';
 import type { OsmElement, Tags } from '../osm.ts';
 import { roadClassOf } from '../roads.ts';
 import type { StreetLayer } from '../tiles.ts';
+import { shoreOf } from './coast.ts';
 import { tileNameAt } from './elevation.ts';
 import type { FeatureStore } from './feature-store.ts';
 import { Gazetteer } from './gazetteer.ts';
@@ -29,6 +30,7 @@ export class ExtractReader {
   readonly elevationTiles = new Set<string>();
   readonly #geometry = new GeometryIndex();
   readonly #multipolygons: Extract<OsmElement, { type: 'relation' }>[] = [];
+  readonly #coastlines: LatLng[][] = [];
   readonly #features: FeatureStore;
   readonly #places: Gazetteer;
   readonly #streetSum = { lat: 0, lng: 0, count: 0 };
@@ -68,6 +70,10 @@ export class ExtractReader {
         );
       this.#readArea(tags, rings(false), rings(true));
     }
+    if (!this.bounds) return;
+    const { sea, land } = shoreOf(this.#coastlines.splice(0), this.bounds);
+    this.#addAreas('sea', sea);
+    this.#addAreas('ground', land);
   }
 
   #readPoint(tags: Tags, point: LatLng): void {
@@ -86,6 +92,7 @@ export class ExtractReader {
     const roadClass = roadClassOf(tags.highway);
     const [start] = points;
     if (!start || points.length < 2) return;
+    if (tags.natural === 'coastline') this.#coastlines.push(points);
     if (!roadClass) return this.#readArea(tags, isRing(points) ? [points] : [], []);
 
     const { name, tunnel } = tags;
@@ -105,7 +112,10 @@ export class ExtractReader {
   #readArea(tags: Tags, outers: LatLng[][], inners: LatLng[][]): void {
     if (outers[0] && Gazetteer.isPlace(tags)) this.#places.addPlace(tags, outers[0]);
     const layer = areaLayerOf(tags);
-    if (!layer) return;
+    if (layer) this.#addAreas(layer, outers, inners);
+  }
+
+  #addAreas(layer: StreetLayer, outers: LatLng[][], inners: LatLng[][] = []): void {
     for (const outer of outers) {
       const box = boundsOf(outer);
       const holes = inners.filter(([point]) => point && boxContains(box, point));
