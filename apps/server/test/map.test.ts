@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getConfig } from '@car-meet-map/contract/config';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { PbfReader } from 'pbf';
 import sharp from 'sharp';
 import { mapConfig } from '../src/features/map/feature.ts';
 import { BUNDLED } from '../src/geo/bundled.ts';
@@ -54,9 +55,22 @@ test('the terrain rises from the river to the hill of Ramberget', async () => {
   assert.ok(summit > 50 && summit < 95, `${summit} m`);
 });
 
-test('glyphs are served, and addresses outside the map are missing', async () => {
-  const glyphs = (range) => style.glyphs.replace('{fontstack}', 'Barlow').replace('{range}', range);
-  assert.match(await (await fetch(glyphs('0-255'))).text(), /Barlow/);
+const glyphs = (range) => style.glyphs.replace('{fontstack}', 'Barlow').replace('{range}', range);
+
+test('street names can be set in Latin, Greek and Cyrillic letters', async () => {
+  const letters = new Set();
+  const inField = (wanted, read) => (field, _, pbf) => field === wanted && read(pbf);
+  const readGlyph = inField(1, (pbf) => letters.add(String.fromCodePoint(pbf.readVarint())));
+  const readFont = inField(3, (pbf) => pbf.readMessage(readGlyph));
+  for (const letter of 'ÅłșΩЖễ') {
+    const start = letter.codePointAt(0) & ~255;
+    const range = await (await fetch(glyphs(`${start}-${start + 255}`))).bytes();
+    new PbfReader(range).readFields(inField(1, (pbf) => pbf.readMessage(readFont)));
+    assert.ok(letters.has(letter), letter);
+  }
+});
+
+test('addresses outside the map are missing', async () => {
   for (const url of [glyphs('7-9'), `${server.url}/map/tiles/world/1/2/0.pbf`]) {
     assert.equal((await fetch(url)).status, 404);
   }

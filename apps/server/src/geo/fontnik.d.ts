@@ -4,6 +4,7 @@ declare module 'fontnik' {
       options: { font: Buffer; start: number; end: number },
       done: (error: Error | null, glyphs: Buffer) => void,
     ): void;
+    composite(ranges: Buffer[], done: (error: Error | null, glyphs: Buffer) => void): void;
   };
   export default fontnik;
 }

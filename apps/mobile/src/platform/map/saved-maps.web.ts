@@ -6,8 +6,16 @@ import type { MapStyle } from './types';
 
 const FETCHES_AT_ONCE = 6;
 
-/** Latin letters with their accents, and punctuation. */
-const LETTER_RANGES = ['0-255', '256-511', '8192-8447'];
+/** Latin, Greek and Cyrillic letters with their accents, and punctuation. */
+const LETTER_RANGES = [
+  '0-255',
+  '256-511',
+  '512-767',
+  '768-1023',
+  '1024-1279',
+  '7680-7935',
+  '8192-8447',
+];
 
 const cacheOf = (name: string): string => `${MAP_CACHES}saved-${name}`;
 
