@@ -13,6 +13,7 @@ import {
   replanRoute,
   updateRoute,
 } from '@car-meet-map/contract/routes';
+import { climbOf } from '../src/geo/routing/plan.ts';
 import * as fc from 'fast-check';
 import { Engine } from '../src/geo/routing/engine.ts';
 import { joinLegs } from '../src/geo/routing/plan.ts';
@@ -209,4 +210,15 @@ test('gaps in the elevation are bridged, or there is no chart', () => {
     );
   });
   return fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('the climb counts each hill from its foot to its top, and no ripple', () => {
+  const slope = (from, to) =>
+    Array.from({ length: Math.abs(to - from) + 1 }, (_, n) => from + n * Math.sign(to - from));
+  assert.equal(
+    climbOf([...slope(50, 16), ...slope(16, 30), ...slope(30, 26), ...slope(26, 34)]),
+    18,
+  );
+  assert.equal(climbOf([...slope(0, 9), ...slope(9, 1), ...slope(1, 9)]), 17);
+  assert.equal(climbOf([10, 14, 10, 14, 10, 14]), 0);
 });

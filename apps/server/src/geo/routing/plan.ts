@@ -55,12 +55,15 @@ function chartOf(heights: number[]): number[] {
   });
 }
 
-function climbOf(heights: number[]): number {
-  let [climb, level] = [0, heights[0] ?? 0];
+/** Each hill counts from the lowest point before it to its top. */
+export function climbOf(heights: number[]): number {
+  let [climb, extreme, rising] = [0, heights[0] ?? 0, false];
   for (const height of heights) {
-    if (Math.abs(height - level) < CLIMB_NOISE_M) continue;
-    climb += Math.max(0, height - level);
-    level = height;
+    const rise = height - extreme;
+    const turns = rise > 0 !== rising;
+    if (turns && Math.abs(rise) < CLIMB_NOISE_M) continue;
+    climb += Math.max(0, rise);
+    [extreme, rising] = [height, rise > 0];
   }
   return Math.round(climb);
 }
