@@ -149,8 +149,10 @@ function landRings(stretches: Stretch[]): Stretch[][] | undefined {
 }
 
 function outline(cell: Point, ring: Stretch[]): LatLng[] {
-  return [...ring, ...ring.slice(0, 1)].map(({ from }) => ({
-    lat: (cell.y + from.y - GRID_OFFSET.y) / CELLS_PER_DEGREE,
-    lng: (cell.x + from.x - GRID_OFFSET.x) / CELLS_PER_DEGREE,
+  const ends = ring.flatMap(({ from, to }) => [from, to]);
+  const points = [...new Map(ends.map((point) => [keyOf(point), point])).values()];
+  return [...points, ...points.slice(0, 1)].map(({ x, y }) => ({
+    lat: (cell.y + y - GRID_OFFSET.y) / CELLS_PER_DEGREE,
+    lng: (cell.x + x - GRID_OFFSET.x) / CELLS_PER_DEGREE,
   }));
 }
