@@ -8,14 +8,17 @@ import sharp from 'sharp';
 
 const OUTPUT = 'dist/web';
 
+function copyFromPackage(file, name) {
+  copyFileSync(new URL(import.meta.resolve(file)), `${OUTPUT}/${name}`);
+}
+
 execFileSync('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], {
   stdio: 'inherit',
   env: { ...process.env, WEB_BASE_URL: '/app' },
 });
 
 // Metro does not bundle workers.
-const worker = new URL(import.meta.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));
-copyFileSync(worker, `${OUTPUT}/maplibre-gl-worker.mjs`);
+copyFromPackage('maplibre-gl/dist/maplibre-gl-worker.mjs', 'maplibre-gl-worker.mjs');
 
 // For manifest.webmanifest.
 for (const pixels of [192, 512]) {
@@ -37,6 +40,13 @@ buildSync({
   minify: true,
   define: { APP_FILES: JSON.stringify(appFiles) },
 });
+
+// For the server's share pages, which cannot know the names that Metro gives them.
+copyFromPackage('@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf', 'text.ttf');
+copyFromPackage(
+  '@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf',
+  'titles.ttf',
+);
 
 // Browsers accept Brotli only over HTTPS or on localhost.
 for (const file of globSync(`${OUTPUT}/**/*.{js,mjs,css,ttf}`)) {

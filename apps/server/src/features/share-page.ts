@@ -2,20 +2,37 @@ import { createHash } from 'node:crypto';
 import type { Download } from './feature.ts';
 import { markup, type Markup } from './markup.ts';
 
+/** The fonts and the icon come with the web app. */
 const STYLE = markup`
+  @font-face { font-family: Barlow; src: url(/app/text.ttf); font-display: swap }
+  @font-face { font-family: Titles; src: url(/app/titles.ttf); font-weight: 600; font-display: swap }
+  :root { --ground: #0B0E13; --line: #2A3340; --text: #F2F5F9; --quiet: #9AA6B6 }
+  @media (prefers-color-scheme: light) {
+    :root { --ground: #F4F6F9; --line: #D9DFE7; --text: #11161E; --quiet: #525E6E }
+  }
   body { margin: 0 auto; max-width: 440px; min-height: 100dvh; box-sizing: border-box; padding: 24px;
     display: grid; gap: 14px; align-content: center; overflow-wrap: anywhere;
-    background: #0B0E13; color: #F2F5F9; font: 18px/1.4 system-ui, sans-serif }
-  small { color: #FFC53D; font-weight: 600; letter-spacing: 1px; text-transform: uppercase }
-  h1 { margin: 0; font-size: 34px; line-height: 1.15 }
-  p { margin: 0; color: #9AA6B6; white-space: pre-line }
-  a { padding: 15px 28px; border-radius: 15px; background: #2A3340; color: inherit;
-    font-weight: 600; text-align: center; text-decoration: none }
+    background: var(--ground); color: var(--text); font: 18px/1.4 Barlow, system-ui, sans-serif }
+  header, h1, a { font: 600 22px/1.15 Titles, system-ui, sans-serif }
+  header { display: flex; gap: 12px; align-items: center; margin-bottom: 14px }
+  img { border-radius: 12px }
+  h1 { margin: 0; font-size: 42px }
+  p { margin: 0; color: var(--quiet); white-space: pre-line }
+  a { padding: 14px 28px; border-radius: 15px; background: var(--line); color: inherit;
+    text-align: center; text-decoration: none }
   #open { margin-top: 10px; background: #FFC53D; color: #14110A }`;
 
 /** Someone who is signed in to the web app goes straight on to it. */
 const SCRIPT = markup`if (localStorage.token) location.replace(document.links.open.href)`;
 const SCRIPT_HASH = createHash('sha256').update(SCRIPT.text).digest('base64');
+
+const POLICY = [
+  "default-src 'none'",
+  "font-src 'self'",
+  "img-src 'self'",
+  "style-src 'unsafe-inline'",
+  `script-src 'sha256-${SCRIPT_HASH}'`,
+].join('; ');
 
 interface SharePage {
   /** Such as `/m/{id}`. The app has the same path under `/app`. */
@@ -45,8 +62,9 @@ export function sharePage(publicUrl: string, page: SharePage): Download {
 <meta property="og:title" content="${title}">
 <meta property="og:description" content="${description}">
 <meta property="og:url" content="${publicUrl}${path}">
+<meta property="og:image" content="${publicUrl}/app/icon-512.png">
 <style>${STYLE}</style>
-<small>Car Meet Map</small>
+<header><img src="/app/icon-192.png" alt="" width="48" height="48">Car Meet Map</header>
 <h1>${title}</h1>
 <p>${description}</p>
 ${page.details}
@@ -54,6 +72,5 @@ ${page.details}
 ${page.moreLinks}
 <script>${SCRIPT}</script>
 </html>`;
-  const policy = `default-src 'none'; style-src 'unsafe-inline'; script-src 'sha256-${SCRIPT_HASH}'`;
-  return { body: text, status: found ? 200 : 404, headers: { 'content-security-policy': policy } };
+  return { body: text, status: found ? 200 : 404, headers: { 'content-security-policy': POLICY } };
 }
