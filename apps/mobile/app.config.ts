@@ -47,6 +47,8 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: SHARE_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
+    // The app's files hold privacy zones and viewed tiles, which must not go to a cloud backup.
+    allowBackup: false,
     blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
   },
   extra: { eas: { projectId: EAS_PROJECT_ID } },

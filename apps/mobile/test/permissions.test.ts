@@ -23,5 +23,6 @@ test('the generated configuration asks for location only while the app is in use
       ACCESS_FINE_LOCATION: 'ask',
       ACCESS_BACKGROUND_LOCATION: 'remove',
     });
+    expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
   }
 });
