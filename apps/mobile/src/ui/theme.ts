@@ -24,6 +24,7 @@ export interface Theme {
 /** The same in both themes. */
 export const ACCENT = '#FFC53D';
 export const DETOUR = '#3D8BF2';
+export const PATH_EDGE = '#2A3340';
 
 const DARK: Theme = {
   name: 'dark',

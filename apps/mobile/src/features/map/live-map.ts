@@ -143,7 +143,9 @@ export class LiveMap {
         drawing: art.me(sharing === 'live'),
       });
 
-    markers.push(...this.landmarks.getState());
+    // The selected driver comes last, and stays on top.
+    const selected = markers.at(-1)?.id === selectedId ? markers.splice(-1) : [];
+    markers.push(...this.landmarks.getState(), ...selected);
     if (found) markers.push({ id: 'found', ...found, drawing: art.flag('Here') });
     this.markers.setState(markers, true);
     if (gliding || this.#regroupAt < Infinity) this.#redraw();

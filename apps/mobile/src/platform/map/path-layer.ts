@@ -1,10 +1,13 @@
 /** The layer that both maps draw a route with. */
 import type { Feature, FeatureCollection, LineString } from 'geojson';
-import { ACCENT, DETOUR } from '../../ui/theme';
+import { ACCENT, DETOUR, PATH_EDGE } from '../../ui/theme';
 
 export const PATH = 'route-path';
 export const PATH_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
-export const PATH_PAINT = { 'line-color': ['get', 'color'] as ['get', string], 'line-width': 5 };
+export const PATH_PAINT = {
+  'line-color': ['get', 'color'] as ['get', string],
+  'line-width': ['get', 'width'] as ['get', string],
+};
 
 /** Points around a fitted path, leaving room for the controls at the top. */
 export const FIT_PADDING = { top: 84, right: 40, bottom: 40, left: 40 };
@@ -17,7 +20,12 @@ export function pathCollection(path?: LineString, detour?: LineString): FeatureC
   };
 }
 
+/** With a dark edge, without which amber is lost on the light map. */
 function lineOf(geometry: LineString | undefined, color: string): Feature[] {
-  const drawable = geometry && geometry.coordinates.length > 1;
-  return drawable ? [{ type: 'Feature', geometry, properties: { color } }] : [];
+  if (!geometry || geometry.coordinates.length < 2) return [];
+  const strokes = [
+    { color: PATH_EDGE, width: 7.5 },
+    { color, width: 5 },
+  ];
+  return strokes.map((properties) => ({ type: 'Feature', geometry, properties }));
 }

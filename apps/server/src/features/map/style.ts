@@ -110,7 +110,8 @@ function groundLayers(colors: Palette): object[] {
       type: 'hillshade',
       source: 'terrain',
       paint: {
-        'hillshade-exaggeration': 0.3,
+        // Close up, the heights' own grid would show.
+        'hillshade-exaggeration': ['interpolate', ['linear'], ['zoom'], 13, 0.3, 15.5, 0],
         'hillshade-shadow-color': colors.shade,
         'hillshade-accent-color': colors.shade,
         'hillshade-highlight-color': colors.sun,
