@@ -55,6 +55,30 @@ test('first going live offers a zone, which hides the pin until the driver leave
   await expect.poll(map.pinIds).toEqual([anna.id]);
 });
 
+test("the zone's map goes to the address that was searched for, and shows the whole circle", async ({
+  server,
+  open,
+}) => {
+  const phone = await open(await server.signUp(), { path: '/app/zone/new' });
+  const showsCircle = () =>
+    phone.page
+      .getByTestId('map')
+      .last()
+      .evaluate(async ({ map }) => {
+        const [circle] = (await map?.getSource('route-path')?.getData())?.features ?? [];
+        return circle?.geometry.coordinates.every((point) => map.getBounds().contains(point));
+      });
+  await phone.field('Search for an address').fill('Inlandsgatan');
+  await phone
+    .button(/^Inlandsgatan/)
+    .first()
+    .click();
+  await expect.poll(showsCircle).toBe(true);
+  await phone.button('Hide this area').click();
+  await expect(phone.text("You're hidden in here")).toBeVisible();
+  await expect.poll(showsCircle).toBe(true);
+});
+
 test('the live phone says who sees me, also when another device changed that', async ({
   server,
   open,
@@ -151,7 +175,7 @@ test('a meet, a comment and a route are each reported from their screen', async 
     await expect(phone.page).not.toHaveURL(/report/);
   }
   await report('Report this meet');
-  await report(`Report this comment by ${host.username}`);
+  await report(`More about this comment by ${host.username}`, 'Report this comment');
   await phone.page.goto(`/app/r/${route.id}`);
   await report('More about this route', 'Report this route');
   const reported = (await reportsBy(server, me)).map(({ kind, target_id }) => [kind, target_id]);

@@ -25,7 +25,7 @@ export { default as AlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as MoreIcon } from 'lucide-react-native/icons/ellipsis-vertical';
 export { default as HiddenIcon } from 'lucide-react-native/icons/eye-off';
-export { default as ReportIcon } from 'lucide-react-native/icons/message-square-warning';
+export { default as ReportIcon } from 'lucide-react-native/icons/shield-alert';
 export { default as DemoIcon } from 'lucide-react-native/icons/flask-conical';
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
 export { default as AddPhotoIcon } from 'lucide-react-native/icons/image-plus';

@@ -7,6 +7,7 @@ import { readOn, useMe, useReadPages } from '../../session/queries';
 import { AvatarButton } from '../../session/UserAvatar';
 import { Button, IconButton } from '../../ui/Button';
 import { useNow } from '../../ui/clock';
+import { Dialog } from '../../ui/Dialog';
 import { formatAge, joinFacts } from '../../ui/format';
 import { MoreIcon, ReportIcon } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
@@ -35,7 +36,7 @@ export function Comments({ meet }: { meet: Meet }): ReactNode {
         {(newestFirst) =>
           newestFirst.length === 0 ? (
             <Text tone="quiet">
-              {isOn(meet) ? 'None yet. Ask the host anything.' : 'There were none.'}
+              {isOn(meet) ? 'None yet. Write the first.' : 'There were none.'}
             </Text>
           ) : (
             newestFirst
@@ -59,7 +60,20 @@ interface RowProps {
 function CommentRow({ comment, hostId, now }: RowProps): ReactNode {
   const { id, meet_id, author, body, created_at } = comment;
   const { id: myId } = useMe();
-  const [deleting, setDeleting] = useState(false);
+  const [open, setOpen] = useState(false);
+  const menu = {
+    title: `Comment by ${author.username}`,
+    body,
+    onClose: (): void => setOpen(false),
+  };
+  const mayDelete = myId === author.id || myId === hostId;
+  const report = myId !== author.id && (
+    <Button
+      icon={ReportIcon}
+      label="Report this comment"
+      onPress={() => (setOpen(false), openReport('comment', id))}
+    />
+  );
   return (
     <Row testID="comment" gap={6} style={{ alignItems: 'flex-start' }}>
       <AvatarButton
@@ -75,32 +89,23 @@ function CommentRow({ comment, hostId, now }: RowProps): ReactNode {
         </Text>
         <Text selectable>{body}</Text>
       </Column>
-      {myId !== author.id && (
-        <IconButton
-          plain
-          icon={ReportIcon}
-          label={`Report this comment by ${author.username}`}
-          onPress={() => openReport('comment', id)}
-        />
-      )}
-      {(myId === author.id || myId === hostId) && (
-        <IconButton
-          plain
-          icon={MoreIcon}
-          label={`More about this comment by ${author.username}`}
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {deleting && (
+      <IconButton
+        plain
+        icon={MoreIcon}
+        label={`More about this comment by ${author.username}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && !mayDelete && <Dialog {...menu}>{report}</Dialog>}
+      {open && mayDelete && (
         <Confirm
-          title="Delete this comment?"
-          body={body}
+          {...menu}
           label="Delete comment"
           endpoint={deleteComment}
           input={{ params: { meetId: meet_id, commentId: id } }}
           refreshes={[listComments]}
-          onClose={() => setDeleting(false)}
-        />
+        >
+          {report}
+        </Confirm>
       )}
     </Row>
   );

@@ -68,9 +68,10 @@ function MeetDetail({ meet }: { meet: Meet }): ReactNode {
           />
         )}
         <MeetFacts meet={meet} />
+        {/* High enough to be in sight on a small phone, since opening the meet marks it as seen. */}
+        {isOn(meet) && <Announcement meet={meet} />}
         <Rsvp meet={meet} />
         <MeetDriving meet={meet} isOn={isOn(meet)} hosting={hosting} />
-        {isOn(meet) && <Announcement meet={meet} />}
         {hosting && isOn(meet) && <HostTools meet={meet} />}
         {description !== '' && <Text selectable>{description}</Text>}
         <Comments meet={meet} />

@@ -43,10 +43,10 @@ export function RouteMap({
   }, [art, stops, dot, highlighted]);
 
   function bounds(): BBox | undefined {
-    if (!stops[0]) return undefined;
-    const [west, south, east, north] = boxAround(stops[0], SMALLEST_VIEW_M);
-    const corners = [[west, south], [east, north], ...(path?.coordinates ?? [])].map(fromPosition);
-    return boundsOf([...stops, ...corners]);
+    const points = [...stops, ...(path?.coordinates ?? []).map(fromPosition)];
+    if (!points[0]) return undefined;
+    const [west, south, east, north] = boxAround(points[0], stops[0] ? SMALLEST_VIEW_M : 0);
+    return boundsOf([...points, { lat: south, lng: west }, { lat: north, lng: east }]);
   }
 
   return (
