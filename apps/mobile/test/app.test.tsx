@@ -35,6 +35,18 @@ test('signs up, keeps the token in the keychain, and signs out', async () => {
   await waitFor(() => expect(phone.receivers.size).toBe(0));
 });
 
+test('with location switched off it says "No GPS", and opens no system dialog', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  const phone = await launchApp({ token: (await signUp()).token });
+  await phone.press('Go live');
+  await screen.findByText('Live · No GPS');
+  const [options] = Location.watchPositionAsync.mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
+
+  await phone.gps(HERE);
+  await screen.findByText("You're live");
+});
+
 test('shares only after a tap, through a system dialog, and never from the background', async () => {
   const me = await signUp({ visibility: 'everyone' });
   const pins = (await signUp()).watch(BOX);
