@@ -13,10 +13,9 @@ import {
   replanRoute,
   updateRoute,
 } from '@car-meet-map/contract/routes';
-import { climbOf } from '../src/geo/routing/plan.ts';
 import * as fc from 'fast-check';
 import { Engine } from '../src/geo/routing/engine.ts';
-import { joinLegs } from '../src/geo/routing/plan.ts';
+import { climbOf, joinLegs } from '../src/geo/routing/plan.ts';
 import { block } from './support/block.ts';
 import { refused } from './support/expect.ts';
 import { befriend, startTestServer } from './support/server.ts';

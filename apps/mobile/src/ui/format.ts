@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@car-meet-map/contract/time';
 export type Units = 'metric' | 'imperial';
 
 const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 
 export function formatDistance(metres: number, units: Units): string {
   const [short, long] =

@@ -1,6 +1,7 @@
 import type { MeetSummary } from '@car-meet-map/contract/meets';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMe } from '../../session/queries';
 import { Dot, Tag, TypeTag } from '../../ui/Chip';
 import { useNow } from '../../ui/clock';
@@ -12,11 +13,13 @@ import { themedStyles, useTheme } from '../../ui/theme';
 import { useDistanceTo } from '../presence/presence-context';
 import { describeEnd, describeStart, shortPlace } from './wording';
 
+const TIME_WIDTH = 72;
 const MY_ANSWERS = { going: "You're going", interested: 'Interested', none: undefined };
 
 export function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
   const { id, title, types, status, is_private, rsvp_counts } = meet;
   const [theme, styles] = [useTheme(), useStyles()];
+  const { fontScale } = useWindowDimensions();
   const live = status === 'live';
   const [clock, note] = describeStart(meet, useNow());
   const where = joinFacts(
@@ -49,7 +52,7 @@ export function MeetCard({ meet }: { meet: MeetSummary }): ReactNode {
             </Row>
           </Row>
         </Column>
-        <Column gap={0} style={styles.time}>
+        <Column gap={0} style={{ width: TIME_WIDTH * fontScale }}>
           <Row gap={6}>
             {live && <Dot color={theme.live} size={9} />}
             <Text variant="heading" role="none" tone={live ? 'live' : 'text'} style={styles.clock}>
@@ -67,7 +70,6 @@ const useStyles = themedStyles((theme) => ({
   target: { paddingBottom: 8 },
   // Reversed, so that a screen reader starts with the title.
   card: { flexDirection: 'row-reverse', borderWidth: 1, borderColor: theme.surface },
-  time: { width: 72 },
   clock: { fontSize: 24, lineHeight: 26, flexShrink: 1 },
   tags: { flexWrap: 'wrap', marginTop: 6 },
   count: { marginLeft: 'auto' },

@@ -3,11 +3,14 @@ import { useId, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { useUnits } from '../../session/units';
-import { formatDistance, formatHeight } from '../../ui/format';
+import { formatDistance, formatHeight, METRES_PER_FOOT } from '../../ui/format';
 import { FONTS, useTheme } from '../../ui/theme';
 
 /** A flat drive should look flat, rather than have its noise stretched to the chart's height. */
 const MIN_RANGE_M = 30;
+
+/** The axis ends on round figures in either system. */
+const AXIS_STEP_M = { metric: 10, imperial: 50 * METRES_PER_FOOT };
 
 const CHART = { height: 128, top: 10, bottom: 106, left: 50, right: 6 };
 
@@ -15,9 +18,10 @@ function scaleOf(
   heights: number[],
   top: number,
   bottom: number,
+  step = 1,
 ): { low: number; high: number; y(metres: number): number } {
-  const low = Math.floor(Math.min(...heights) / 10) * 10;
-  const high = Math.max(low + MIN_RANGE_M, Math.ceil(Math.max(...heights) / 10) * 10);
+  const low = Math.floor(Math.min(...heights) / step) * step;
+  const high = Math.ceil(Math.max(low + MIN_RANGE_M, ...heights) / step) * step;
   return { low, high, y: (metres) => bottom - ((metres - low) / (high - low)) * (bottom - top) };
 }
 
@@ -75,7 +79,7 @@ export function ElevationChart({ heights, metres, pointed, onPoint }: Props): Re
   const [width, setWidth] = useState(0);
   const { height, top, bottom, left, right } = CHART;
   const last = heights.length - 1;
-  const { low, high, y } = scaleOf(heights, top, bottom);
+  const { low, high, y } = scaleOf(heights, top, bottom, AXIS_STEP_M[units]);
   const x = (index: number): number => left + (index / last) * (width - left - right);
   const label = { fill: theme.quiet, fontFamily: FONTS.regular, fontSize: 12 };
 

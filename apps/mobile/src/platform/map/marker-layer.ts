@@ -4,7 +4,7 @@ import type { Drawing, Marker } from './types';
 
 export const MARKERS = 'markers';
 /** Sets our images apart from the style's own. */
-export const IMAGE_PREFIX = 'marker ';
+const IMAGE_PREFIX = 'marker ';
 export const MAX_ZOOM = 18;
 export const FLIGHT_MS = 700;
 
