@@ -96,14 +96,14 @@ test('recorded drives in the mountains and the city are followed', async () => {
 });
 
 test('harbours are sea, and the streets beside them are on land', async () => {
-  const { fillAt } = await openMap(server);
-  for (const [name, lat, lng, fill] of [
+  const { surfaceAt } = await openMap(server);
+  for (const [name, lat, lng, surface] of [
     ["Monaco's Port Hercule", 43.7352, 7.4245, 'sea'],
     ['Monaco-Ville', 43.7311, 7.4212, 'ground'],
     ["Baltimore's harbour, off Fells Point", 39.2772, -76.585, 'sea'],
     ['Locust Point', 39.2655, -76.5855, 'ground'],
   ]) {
-    assert.equal(await fillAt(lat, lng), fill, name);
+    assert.equal(await surfaceAt(lat, lng), surface, name);
   }
 });
 

@@ -27,8 +27,8 @@ export async function openMap(server) {
 
   const layersOf = async ({ fetching }) => new VectorTile(new PbfReader(await fetching)).layers;
 
-  /** The id of the topmost of a region's fills that covers a place. */
-  async function fillAt(lat, lng) {
+  /** Whether a region draws a place as sea or as ground, whatever stands on it. */
+  async function surfaceAt(lat, lng) {
     const tile = tileOf('streets', 14, lat, lng);
     const layers = await layersOf(tile);
     const covers = (layer = []) =>
@@ -36,8 +36,9 @@ export async function openMap(server) {
         .map((feature) => feature.toGeoJSON(tile.column, tile.row, 14).geometry)
         .flatMap(({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates))
         .some(([outer]) => ringHolds(outer.map(fromPosition), { lat, lng }));
-    return style.layers.findLast(({ id, type }) => type === 'fill' && covers(layers[id]))?.id;
+    const surfaces = style.layers.filter(({ id }) => id === 'sea' || id === 'ground');
+    return surfaces.findLast(({ id }) => covers(layers[id]))?.id;
   }
 
-  return { style, tileOf, fillAt, layersAt: (...at) => layersOf(tileOf(...at)) };
+  return { style, tileOf, surfaceAt, layersAt: (...at) => layersOf(tileOf(...at)) };
 }
