@@ -1,8 +1,13 @@
 import { createRoute } from '@car-meet-map/contract/routes';
 import { listVehicles } from '@car-meet-map/contract/vehicles';
+import { QueryClient } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
 import { NativeModules } from 'react-native';
+import { forgetCipherKey } from '../src/platform/cipher';
 import { readDisk } from '../src/platform/disk';
+import { restoreReads } from '../src/session/saved-reads';
 import { signUp } from './support/drivers';
 import { launchApp } from './support/phone';
 
@@ -38,6 +43,25 @@ test('a route that was never opened is there after a cold start without signal',
   } finally {
     regainSignal();
   }
+});
+
+test("a phone's backup holds no readable copy, and another phone discards what it restores", async () => {
+  await launchApp({ token: (await driverWithRoute()).token });
+  await waitFor(async () => expect(await onDisk()).toContain('Second'));
+  await screen.unmount();
+
+  const files = new Directory(Paths.document, 'saved-reads').list();
+  const backup = Buffer.concat(await Promise.all(files.map((file) => file.bytes())));
+  expect(backup.length).toBeGreaterThan(1000);
+  expect(backup.toString()).not.toMatch(/Second|57\.689|zones/);
+  const reach = SecureStore.setItemAsync.mock.calls.map((call) => call[2]?.keychainAccessible);
+  expect(new Set(reach)).toEqual(new Set([SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY]));
+
+  await forgetCipherKey();
+  const restored = new QueryClient();
+  await restoreReads(restored);
+  expect(restored.getQueryCache().getAll()).toEqual([]);
+  expect(await readDisk()).toEqual([]);
 });
 
 test('signing out empties the disk and the saved maps', async () => {

@@ -6,5 +6,8 @@ export function readStored(key: string): string | null {
 }
 
 export async function store(key: string, value: string | null): Promise<void> {
-  await (value === null ? SecureStore.deleteItemAsync(key) : SecureStore.setItemAsync(key, value));
+  if (value === null) return SecureStore.deleteItemAsync(key);
+  // By default, restoring an iPhone's backup would sign another phone in.
+  const keychainAccessible = SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY;
+  await SecureStore.setItemAsync(key, value, { keychainAccessible });
 }

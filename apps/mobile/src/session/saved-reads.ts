@@ -66,7 +66,7 @@ function usableCopy(text: string): Copy | undefined {
     const copy = JSON.parse(text) as Copy;
     return copy.release === RELEASE && Date.now() - copy.updatedAt < KEEP_FOR_MS ? copy : undefined;
   } catch {
-    // The app was killed in the middle of a write.
+    // The app was killed in the middle of a write, or the file is from another phone's backup.
     return undefined;
   }
 }

@@ -18,13 +18,36 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID, subtle } = require('node:crypto');
+  const name = 'AES-GCM';
+  const keyOf = async (bytes) => ({
+    secret: await subtle.importKey('raw', bytes, name, false, ['encrypt', 'decrypt']),
+    encoded: async (encoding) => bytes.toString(encoding),
+  });
+  return {
+    randomUUID,
+    AESEncryptionKey: {
+      generate: () => keyOf(randomBytes(32)),
+      import: (text, encoding) => keyOf(Buffer.from(text, encoding)),
+    },
+    AESSealedData: { fromCombined: (bytes) => ({ iv: bytes.slice(0, 12), data: bytes.slice(12) }) },
+    async aesEncryptAsync(plain, { secret }) {
+      const iv = randomBytes(12);
+      const data = new Uint8Array(await subtle.encrypt({ name, iv }, secret, plain));
+      return { combined: async () => new Uint8Array(Buffer.concat([iv, data])) };
+    },
+    aesDecryptAsync: async ({ iv, data }, { secret }) =>
+      new Uint8Array(await subtle.decrypt({ name, iv }, secret, data)),
+  };
+});
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
     getItem: (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
