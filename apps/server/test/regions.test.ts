@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readdir, writeFile } from 'node:fs/promises';
+import { cp, readdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { getConfig } from '@car-meet-map/contract/config';
 import { searchPlaces } from '@car-meet-map/contract/places';
 import { planRoute } from '@car-meet-map/contract/routes';
 import { writeOsmPbf } from '../../../scripts/osm-pbf-writer.ts';
@@ -67,6 +68,14 @@ test('without elevation a region routes with no chart, and says so', async () =>
   await server.sweep();
   assert.partialDeepStrictEqual(await plan(), { elevation_m: null, climb_m: null });
   assert.deepEqual(await search('camino simul'), ['Camino Simulado, Santiago']);
+});
+
+test('the map opens on an added region, and the demo stays where its drivers are', async () => {
+  const homeOf = async ({ anonymous }) => (await anonymous.call(getConfig)).map.home.name;
+  const demo = await startTestServer({}, { demo: true });
+  await cp(join(DATA_DIR, 'regions'), join(demo.settings.DATA_DIR, 'regions'), { recursive: true });
+  await demo.sweep();
+  assert.deepEqual([await homeOf(server), await homeOf(demo)], ['Santiago', 'Gothenburg']);
 });
 
 test('adding it again from a URL, with downloaded elevation, replaces it', async () => {

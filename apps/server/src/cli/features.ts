@@ -37,7 +37,13 @@ export async function createFeatures(
   settings: Settings,
   demo: boolean,
 ): Promise<Feature[]> {
-  const regions = new Regions(await bundledRegion(console.log), regionsFolder(settings.DATA_DIR));
+  const bundled = await bundledRegion(console.log);
+  // Simulated drivers stay in the bundled region, whatever others are added.
+  const regions = new Regions(
+    bundled,
+    regionsFolder(settings.DATA_DIR),
+    demo ? bundled : undefined,
+  );
   await regions.refresh();
   context.bus.subscribe(regionsDue, () => regions.refresh());
   const live = new LiveDrivers(context);

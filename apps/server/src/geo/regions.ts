@@ -20,11 +20,13 @@ export interface StoredPlace {
 export class Regions {
   readonly #bundled: Region;
   readonly #root: string;
+  readonly #fixedHome?: Region;
   #open = new Map<string, { region: Region; atlas: DatabaseSync }>();
 
-  constructor(bundled: Region, root: string) {
+  constructor(bundled: Region, root: string, fixedHome?: Region) {
     this.#bundled = bundled;
     this.#root = root;
+    this.#fixedHome = fixedHome;
   }
 
   /** The operator's own come first, oldest first. */
@@ -34,7 +36,7 @@ export class Regions {
 
   /** Where the map opens. */
   get home(): Region {
-    return this.list()[0] ?? this.#bundled;
+    return this.#fixedHome ?? this.list()[0] ?? this.#bundled;
   }
 
   /** Notices what `region add` and `region remove` have done. */
