@@ -169,3 +169,17 @@ test('a keyboard alone finds a meet on the map, answers it and comments', async 
   await expect(page.getByTestId('comment')).toContainText('On my way');
   await expect(text('Directions')).toBeVisible();
 });
+
+test("large text does not push the live bar over the map's credit", async ({ server, open }) => {
+  const { page, button, text } = await open(await server.signUp());
+  const credit = page.locator('.maplibregl-ctrl-attrib');
+  await expect(credit).toContainText('OpenStreetMap');
+  await text("You're offline").evaluate(({ style }) => {
+    Object.assign(style, { fontSize: '32px', lineHeight: '40px' });
+  });
+  await expect(async () => {
+    const [above, bar] = [await credit.boundingBox(), await button(/who can see me/).boundingBox()];
+    expect(bar.height).toBeGreaterThan(56);
+    expect(above.y + above.height).toBeLessThanOrEqual(bar.y);
+  }).toPass({ timeout: 10_000 });
+});

@@ -44,7 +44,8 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
   const [styles, wide, insets] = [useStyles(), useIsWide(), useSafeAreaInsets()];
   const selectedId = useMapChoice((choices) => choices.selectedId);
   const [list, setList] = useState<{ only?: string[] }>();
-
+  // Large text makes the bar taller.
+  const [barHeight, setBarHeight] = useState(BAR_HEIGHT);
   const search = useSearch();
 
   useMeetMarkers(visible);
@@ -95,7 +96,7 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
         styleUrl={mapStyle.url}
         initialCamera={initial}
         markers={liveMap.markers}
-        insetBottom={BAR_HEIGHT + GUTTER + 4}
+        insetBottom={barHeight + GUTTER + 4}
         onViewportChange={(viewport) => liveMap.choices.setState({ viewport })}
         onMarkerPress={openMarker}
         onMapPress={pressMap}
@@ -122,7 +123,11 @@ export function MapScreen({ visible = true }: { visible?: boolean }): ReactNode 
         )}
       </View>
       {!wide && <ListButton onPress={() => (liveMap.select(undefined), setList({}))} />}
-      <Row gap={10} style={styles.controls}>
+      <Row
+        gap={10}
+        style={styles.controls}
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+      >
         <LiveBar onGoLive={() => void goLive()} />
         <IconButton
           icon={LocateIcon}
