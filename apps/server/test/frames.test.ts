@@ -7,11 +7,12 @@ import { Outbox } from '../src/socket/outbox.ts';
 import { eventually } from './support/expect.ts';
 
 test('ws reads our frames back, at each edge of the three length forms', () => {
-  const payloads = [1, 125, 126, 65_535, 65_536].map((length) => Buffer.alloc(length, length));
+  const everyByte = Buffer.from(Array.from({ length: 70_000 }, (_, n) => n % 256));
+  const payloads = [1, 125, 126, 65_535, 65_536].map((length) => everyByte.subarray(-length));
   const read = [];
   const receiver = new Receiver({ allowSynchronousEvents: true });
   receiver.on('message', (payload, isBinary) => read.push(isBinary && payload));
-  receiver.write(Buffer.concat(payloads.map(binaryFrame)));
+  receiver.write(Buffer.from(payloads.map(binaryFrame).join(''), 'latin1'));
   assert.deepEqual(read, payloads);
 });
 

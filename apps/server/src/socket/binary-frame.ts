@@ -4,23 +4,18 @@ const FINAL_BINARY = 0x82;
 const [SHORT_LENGTH, LONG_LENGTH] = [126, 127];
 
 /**
- * A WebSocket frame (RFC 6455, section 5.2) as one buffer. ws writes the header and the payload
- * apart, through a corked stream, and pins are sent often enough for that to show.
+ * A WebSocket frame (RFC 6455, section 5.2) as Latin-1 text, a character to a byte. ws writes the
+ * header and the payload apart, and pins are sent often enough for that to show. A buffer for each
+ * frame would lie outside the heap, where a rush of them sets off one full collection after another.
  */
-export function binaryFrame(payload: Uint8Array): Buffer {
-  const { length } = payload;
-  const headerBytes = length < SHORT_LENGTH ? 2 : length <= 0xffff ? 4 : 10;
-  const frame = Buffer.allocUnsafe(headerBytes + length);
-  frame[0] = FINAL_BINARY;
-  if (headerBytes === 2) {
-    frame[1] = length;
-  } else if (headerBytes === 4) {
-    frame[1] = SHORT_LENGTH;
-    frame.writeUInt16BE(length, 2);
-  } else {
-    frame[1] = LONG_LENGTH;
-    frame.writeBigUInt64BE(BigInt(length), 2);
-  }
-  frame.set(payload, headerBytes);
-  return frame;
+export function binaryFrame({ buffer, byteOffset, length }: Uint8Array): string {
+  const header = String.fromCharCode(FINAL_BINARY, ...lengthBytes(length));
+  return header + Buffer.from(buffer, byteOffset, length).toString('latin1');
+}
+
+function lengthBytes(length: number): number[] {
+  if (length < SHORT_LENGTH) return [length];
+  const byte = (index: number): number => (length >>> (8 * index)) & 0xff;
+  if (length <= 0xffff) return [SHORT_LENGTH, byte(1), byte(0)];
+  return [LONG_LENGTH, 0, 0, 0, 0, byte(3), byte(2), byte(1), byte(0)];
 }

@@ -35,7 +35,8 @@ export class SocketConnection implements Connection {
     if (this.#stream.writableLength > MAX_UNSENT_BYTES) return this.#socket.terminate();
     if (typeof frame === 'string') this.#socket.send(frame);
     // Without compression ws keeps no queue of its own, so this stays in order with its frames.
-    else if (this.#socket.readyState === this.#socket.OPEN) this.#stream.write(binaryFrame(frame));
+    else if (this.#socket.readyState === this.#socket.OPEN)
+      this.#stream.write(binaryFrame(frame), 'latin1');
   }
 
   onClose(cleanUp: () => void): void {
