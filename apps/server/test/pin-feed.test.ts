@@ -39,30 +39,44 @@ function publicDriver(board, id) {
   return driver;
 }
 
+/** Either side of the antimeridian, over several cells. */
+const anywhere = fc.record({
+  lat: fc.integer({ min: 1, max: 20_000 }).map((units) => units / 1e5),
+  lng: fc.integer({ min: -10_000, max: 10_000 }).map((u) => (u - Math.sign(u || 1) * 18e6) / 1e5),
+});
+
+/** The first box ends in the middle of this cell. */
+const inOneCell = fc.record({
+  lat: fc.integer({ min: 15_001, max: 19_999 }).map((units) => units / 1e5),
+  lng: fc.constant(179.97),
+});
+
 test('a viewer who is updated at any moments ends up with the present state', () => {
-  // Either side of the antimeridian, over several cells.
-  const place = fc.record({
-    lat: fc.integer({ min: 1, max: 20_000 }).map((units) => units / 1e5),
-    lng: fc.integer({ min: -10_000, max: 10_000 }).map((u) => (u - Math.sign(u || 1) * 18e6) / 1e5),
-  });
-  const index = fc.nat(5);
+  const place = fc.oneof(
+    { weight: 6, arbitrary: inOneCell },
+    { weight: 2, arbitrary: anywhere },
+    { weight: 1, arbitrary: fc.constant({ lat: 5, lng: 5 }) },
+  );
+  const index = fc.nat(2);
   const step = fc.oneof(
-    { weight: 5, arbitrary: fc.record({ index, place }) },
+    { weight: 20, arbitrary: fc.record({ index, place }) },
     { weight: 1, arbitrary: fc.record({ index, down: fc.constant(true) }) },
     {
-      weight: 1,
+      weight: 3,
       arbitrary: fc.record({ index, visibility: fc.constantFrom('everyone', 'friends') }),
     },
     { weight: 1, arbitrary: fc.record({ corner: place }) },
-    { weight: 3, arbitrary: fc.constant({ update: true }) },
+    { weight: 8, arbitrary: fc.constant({ update: true }) },
   );
 
-  const property = fc.property(fc.array(step, { maxLength: 80, size: 'max' }), (steps) => {
+  const property = fc.property(fc.array(step, { maxLength: 300, size: 'max' }), (steps) => {
     const board = new Board();
-    const drivers = Array.from({ length: 6 }, (_, n) => publicDriver(board, `driver${n}`));
+    // With few cells on the board, a viewer would follow them all.
+    for (let n = 0; n < 60; n++) publicDriver(board, `far${n}`).move({ lat: -30, lng: n }, 0);
+    const drivers = Array.from({ length: 3 }, (_, n) => publicDriver(board, `driver${n}`));
     const model = drivers.map(() => ({ visibility: 'everyone', place: undefined }));
     const { viewer, pins } = viewerOf(board);
-    let box = [179.9, 0, -179.9, 0.2];
+    let box = [179.9, 0, -179.9, 0.18];
     viewer.watch(box);
 
     for (const { index, place, down, visibility, corner, update } of [...steps, { update: true }]) {
@@ -103,6 +117,40 @@ test('a tick is one frame of a few bytes a move, and a quiet tick is none', () =
   }
   assert.equal(frames.length, 2);
   assert.equal(frames[1], 1 + 30 * 3);
+});
+
+test('late ticks do not ask the policy again about pins that have only moved', (t) => {
+  const board = new Board();
+  const [open, closed] = [publicDriver(board, 'open'), publicDriver(board, 'closed')];
+  closed.setAccess(access('friends'));
+  const { viewer, pins } = viewerOf(board);
+  viewer.watch([11, 57, 12, 58]);
+  function lateTick() {
+    for (const lat of [57.51, 57.52]) {
+      for (const driver of [open, closed]) driver.move({ lat, lng: 11.51 }, 0);
+    }
+    viewer.update(0);
+    return [...pins.keys()];
+  }
+  lateTick();
+  lateTick();
+
+  const asked = t.mock.method(Audience.prototype, 'includes');
+  assert.deepEqual(lateTick(), ['open']);
+  assert.equal(asked.mock.callCount(), 0);
+
+  open.setAccess(access('friends'));
+  closed.setAccess(access('everyone'));
+  assert.deepEqual(lateTick(), ['closed']);
+  assert.deepEqual(lateTick(), ['closed']);
+
+  // Allowed again in the tick in which the viewer pans it out of sight.
+  open.setAccess(access('everyone'));
+  viewer.watch([11, 57, 12, 57.515]);
+  viewer.update(0);
+  open.move({ lat: 57.51, lng: 11.51 }, 0);
+  viewer.update(0);
+  assert.deepEqual([...pins.keys()], ['open']);
 });
 
 test('a slow reader skips to the latest state', () => {

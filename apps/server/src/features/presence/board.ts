@@ -2,7 +2,7 @@ import type { BBox, LatLng } from '@car-meet-map/contract/geometry';
 import { toUnits } from '@car-meet-map/contract/pin-codec';
 import type { PinCard } from '@car-meet-map/contract/presence';
 import type { Audience } from '../../policy/audience.ts';
-import { Cell, type StepStart } from './cell.ts';
+import { Cell } from './cell.ts';
 import { Pin } from './pin.ts';
 
 /** About 5.5 km from north to south. */
@@ -44,9 +44,9 @@ export class Board {
   }
 
   place(pin: Pin, { lat, lng }: LatLng, time: number): void {
-    const start = pin.cell && { revision: pin.revision, lat: pin.lat, lng: pin.lng };
     const key = cellKeyOf(lat, lng);
-    if (pin.cell?.key === key) pin.cell.delete(pin);
+    const before = pin.cell?.key === key ? { lat: pin.lat, lng: pin.lng } : undefined;
+    if (before) pin.cell?.delete(pin);
     else this.#leaveCell(pin);
     const [latUnits, lngUnits] = [toUnits(lat), toUnits(lng)];
     pin.latStep = latUnits - pin.latUnits;
@@ -58,7 +58,7 @@ export class Board {
     pin.updatedAt = time;
     pin.stepFrom = pin.movedIn;
     pin.cell ??= this.#cellAt(key);
-    pin.movedIn = this.#record(pin, start);
+    pin.movedIn = this.#record(pin, before);
     this.onMove?.(pin);
   }
 
@@ -117,9 +117,11 @@ export class Board {
     return cells;
   }
 
-  #record(pin: Pin, start?: StepStart): number {
+  /** `before` is given for a move within a cell. */
+  #record(pin: Pin, before?: LatLng): number {
     pin.revision = ++this.revision;
-    pin.cell?.add(pin, start);
+    if (!before) pin.settledIn = pin.revision;
+    pin.cell?.add(pin, before);
     return this.revision;
   }
 

@@ -3,25 +3,23 @@ import type { Pin } from './pin.ts';
 
 /** The numbers that are kept of each change. */
 const REVISION = 0;
-const STEP_FROM = 1;
-const SLOT = 2;
-const LAT = 3;
-const LNG = 4;
-const LAT_BEFORE = 5;
-const LNG_BEFORE = 6;
-const LAT_STEP = 7;
-const LNG_STEP = 8;
-const FIELDS = 9;
-
-/** Where a pin was, and its revision then, when a move is all that has happened to it since. */
-export interface StepStart extends LatLng {
-  revision: number;
-}
+const SETTLED_IN = 1;
+const STEP_FROM = 2;
+const SLOT = 3;
+const LAT = 4;
+const LNG = 5;
+const LAT_BEFORE = 6;
+const LNG_BEFORE = 7;
+const LAT_STEP = 8;
+const LNG_STEP = 9;
+const FIELDS = 10;
 
 export interface Follower {
   /** One step, which began and ended inside the box. The rest are the pin's own numbers. */
   stepped(pin: Pin, slot: number, latStep: number, lngStep: number): void;
-  /** Any other change that may matter to the box. */
+  /** Several steps, or one over the edge of the box. */
+  moved(pin: Pin, slot: number, isInBox: boolean): void;
+  /** Anything but moves within the cell. */
   changed(pin: Pin): void;
 }
 
@@ -41,18 +39,19 @@ export class Cell {
     this.key = key;
   }
 
-  add(pin: Pin, start?: StepStart): void {
+  add(pin: Pin, before: LatLng = pin): void {
     if (this.#pins.length * FIELDS === this.#numbers.length) this.#closeGaps();
     pin.indexInCell = this.#pins.push(pin) - 1;
     this.size++;
     const [numbers, at] = [this.#numbers, pin.indexInCell * FIELDS];
     numbers[at + REVISION] = pin.revision;
-    numbers[at + STEP_FROM] = start?.revision ?? Infinity;
+    numbers[at + SETTLED_IN] = pin.settledIn;
+    numbers[at + STEP_FROM] = pin.stepFrom;
     numbers[at + SLOT] = pin.slot;
     numbers[at + LAT] = pin.lat;
     numbers[at + LNG] = pin.lng;
-    numbers[at + LAT_BEFORE] = start?.lat ?? NaN;
-    numbers[at + LNG_BEFORE] = start?.lng ?? NaN;
+    numbers[at + LAT_BEFORE] = before.lat;
+    numbers[at + LNG_BEFORE] = before.lng;
     numbers[at + LAT_STEP] = pin.latStep;
     numbers[at + LNG_STEP] = pin.lngStep;
   }
@@ -72,19 +71,30 @@ export class Cell {
 
   /** Reports the changes after a revision, less the steps that stayed outside the box. */
   follow(box: BBox, since: number, follower: Follower): void {
-    for (let index = this.#firstAfter(since); index < this.#pins.length; index++) {
-      const pin = this.#pins[index];
+    // The hottest loop of the server, which is a tenth slower through `#read`.
+    const pins = this.#pins;
+    const numbers = this.#numbers;
+    for (let index = this.#firstAfter(since); index < pins.length; index++) {
+      const pin = pins[index];
       if (pin === undefined) continue;
-      const isIn = boxHolds(box, this.#read(index, LAT), this.#read(index, LNG));
-      const wasIn = boxHolds(box, this.#read(index, LAT_BEFORE), this.#read(index, LNG_BEFORE));
-      if (this.#read(index, STEP_FROM) > since || isIn !== wasIn) {
+      const at = index * FIELDS;
+      const isIn = boxHolds(box, numbers[at + LAT] as number, numbers[at + LNG] as number);
+      const wasIn = boxHolds(
+        box,
+        numbers[at + LAT_BEFORE] as number,
+        numbers[at + LNG_BEFORE] as number,
+      );
+      const slot = (numbers[at + SLOT] as number) | 0;
+      if ((numbers[at + SETTLED_IN] as number) > since) {
         follower.changed(pin);
+      } else if ((numbers[at + STEP_FROM] as number) > since || isIn !== wasIn) {
+        follower.moved(pin, slot, isIn);
       } else if (isIn) {
         follower.stepped(
           pin,
-          this.#read(index, SLOT) | 0,
-          this.#read(index, LAT_STEP) | 0,
-          this.#read(index, LNG_STEP) | 0,
+          slot,
+          (numbers[at + LAT_STEP] as number) | 0,
+          (numbers[at + LNG_STEP] as number) | 0,
         );
       }
     }

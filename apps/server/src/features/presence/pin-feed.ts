@@ -4,6 +4,7 @@ import type { Follower } from './cell.ts';
 import type { Pin } from './pin.ts';
 import type { PinWriter } from './pin-writers.ts';
 import { ShownPins } from './shown-pins.ts';
+import { SlotSet } from './slot-set.ts';
 
 /** The pins that one viewer is looking at, and may see. */
 export interface PinScope {
@@ -25,6 +26,8 @@ export const NOTHING: PinScope = { includes: () => false, visitChanged: () => {}
 export class PinFeed implements Follower {
   readonly #writer: PinWriter;
   readonly #shown = new ShownPins();
+  /** Some of the pins that the policy withholds, and that have only moved since it said so. */
+  readonly #withheld = new SlotSet();
   #scope = NOTHING;
   #sentUpTo = 0;
   #now = 0;
@@ -51,12 +54,25 @@ export class PinFeed implements Follower {
     if (this.#shown.hasSlot(slot)) this.#writer.step(pin, slot, latStep, lngStep, this.#now);
   }
 
+  /** Most changes in a late tick end here. Were this slow, the next tick would be later still. */
+  moved(pin: Pin, slot: number, isInBox: boolean): void {
+    if (this.#shown.hasSlot(slot)) {
+      if (isInBox) this.#writer.place(pin, this.#now);
+      else this.#remove(pin);
+    } else if (isInBox && !this.#withheld.has(slot)) {
+      this.#offer(pin);
+      if (!this.#shown.hasSlot(slot)) this.#withheld.add(slot);
+    }
+  }
+
   changed(pin: Pin): void {
+    this.#withheld.delete(pin.slot);
     if (this.#shown.has(pin)) this.#refresh(pin);
     else this.#offer(pin);
   }
 
   #compareAll(since: number): void {
+    this.#withheld.clear();
     for (const pin of this.#shown) if (pin.revision > since) this.#refresh(pin);
     this.#scope.visitChanged(since, (pin) => {
       if (!this.#shown.has(pin)) this.#offer(pin);

@@ -15,6 +15,8 @@ export class Pin {
   readonly slot: number;
   /** The revision of the latest change of any kind. */
   revision = 0;
+  /** After this revision it has only moved, and only within its cell. */
+  settledIn = 0;
   /** Undefined while the pin is down. */
   cell: Cell | undefined = undefined;
   indexInCell = 0;

@@ -1,40 +1,40 @@
 import type { Pin } from './pin.ts';
+import { SlotSet } from './slot-set.ts';
 
-/** The pins that one socket has. `hasSlot` is asked for every move in view, so it reads one bit. */
+/** The pins that one socket has. A city's sockets have millions between them, too many for `Set`s. */
 export class ShownPins implements Iterable<Pin> {
-  readonly #pins = new Set<Pin>();
-  #bySlot = new Uint8Array(0);
+  readonly #slots = new SlotSet();
+  /** Deleted pins stay here until the next sweep, and are here twice if they came back. */
+  #listed: Pin[] = [];
+  #deleted = 0;
 
   has(pin: Pin): boolean {
-    return this.hasSlot(pin.slot);
+    return this.#slots.has(pin.slot);
   }
 
   hasSlot(slot: number): boolean {
-    const byte = slot >> 3;
-    return byte < this.#bySlot.length && ((this.#bySlot[byte] as number) & bitOf(slot)) !== 0;
+    return this.#slots.has(slot);
   }
 
   add(pin: Pin): void {
-    const byte = pin.slot >> 3;
-    if (byte >= this.#bySlot.length) {
-      const larger = new Uint8Array(Math.ceil(1.5 * byte) + 64);
-      larger.set(this.#bySlot);
-      this.#bySlot = larger;
-    }
-    (this.#bySlot[byte] as number) |= bitOf(pin.slot);
-    this.#pins.add(pin);
+    this.#slots.add(pin.slot);
+    this.#listed.push(pin);
   }
 
   delete(pin: Pin): void {
-    (this.#bySlot[pin.slot >> 3] as number) &= ~bitOf(pin.slot);
-    this.#pins.delete(pin);
+    this.#slots.delete(pin.slot);
+    if (2 * ++this.#deleted > this.#listed.length) this.#sweep();
   }
 
+  /** The pin at hand may be deleted meanwhile. */
   [Symbol.iterator](): Iterator<Pin> {
-    return this.#pins.values();
+    if (this.#deleted > 0) this.#sweep();
+    return this.#listed.values();
   }
-}
 
-function bitOf(slot: number): number {
-  return 1 << (slot & 7);
+  #sweep(): void {
+    this.#listed = this.#listed.filter((pin) => this.#slots.delete(pin.slot));
+    for (const pin of this.#listed) this.#slots.add(pin.slot);
+    this.#deleted = 0;
+  }
 }
