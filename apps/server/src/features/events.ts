@@ -34,3 +34,9 @@ export function tellUsers(
 export function tellOwnDevices(context: Context, tx: Tx, userId: string): void {
   tellUsers(context, tx, [userId], accountChannel.message({ event: 'CHANGED' }));
 }
+
+/** For what a driver changes on one device, and another that is live must show too. */
+export function announceSettingsChange(context: Context, tx: Tx, userId: string): void {
+  announceDriverChange(context, tx, userId);
+  tellOwnDevices(context, tx, userId);
+}

@@ -4,7 +4,7 @@ import type { Db } from '../../db/schema.ts';
 import { isUniqueViolation, type Tx } from '../../db/transaction.ts';
 import { cardColumn, flattenCard } from '../../db/user-card.ts';
 import type { Context } from '../context.ts';
-import { announceDriverChange, tellOwnDevices } from '../events.ts';
+import { announceSettingsChange } from '../events.ts';
 import type { Caller, Sendable } from '../feature.ts';
 import { erasePosition } from '../presence/stored.ts';
 import { zonesOf } from '../zones/zones.ts';
@@ -39,6 +39,5 @@ export async function changeMe(
       throw isUniqueViolation(error) ? conflict(taken, { username: taken }) : error;
     });
   if (changes.visibility === 'hidden') await erasePosition(tx, userId);
-  announceDriverChange(context, tx, userId);
-  tellOwnDevices(context, tx, userId);
+  announceSettingsChange(context, tx, userId);
 }

@@ -4,7 +4,7 @@ import { MAX_ZONES, type Circle, type Zone } from '@car-meet-map/contract/zones'
 import type { Db } from '../../db/schema.ts';
 import { lock, type Tx } from '../../db/transaction.ts';
 import type { Context } from '../context.ts';
-import { announceDriverChange, tellOwnDevices } from '../events.ts';
+import { announceSettingsChange } from '../events.ts';
 import type { Sendable } from '../feature.ts';
 import { erasePositionWithin } from '../presence/stored.ts';
 import { disguise } from './disguise.ts';
@@ -43,8 +43,7 @@ export async function createZone(
     .executeTakeFirstOrThrow();
   await tx.db.updateTable('users').set({ zone_offered: true }).where('id', '=', userId).execute();
   await erasePositionWithin(tx, userId, zone);
-  announceDriverChange(context, tx, userId);
-  tellOwnDevices(context, tx, userId);
+  announceSettingsChange(context, tx, userId);
   return zone;
 }
 
@@ -58,6 +57,5 @@ export async function removeZone(
     .deleteFrom('privacy_zones')
     .where((eb) => eb.and({ id: zoneId, user_id: userId }))
     .execute();
-  announceDriverChange(context, tx, userId);
-  tellOwnDevices(context, tx, userId);
+  announceSettingsChange(context, tx, userId);
 }
