@@ -22,9 +22,13 @@ export async function readDisk(): Promise<[name: string, text: string][]> {
 
 export async function writeDisk(name: string, text: string | null): Promise<void> {
   folder().create({ idempotent: true, intermediates: true });
-  const [file, cipher] = [new File(folder(), name), await openCipher()];
-  if (text !== null) await file.write(await cipher.encrypt(text));
-  else if (file.exists) file.delete();
+  const file = new File(folder(), name);
+  if (text !== null) {
+    const cipher = await openCipher();
+    await file.write(await cipher.encrypt(text));
+  } else if (file.exists) {
+    file.delete();
+  }
 }
 
 export async function emptyDisk(): Promise<void> {
