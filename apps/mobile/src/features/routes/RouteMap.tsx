@@ -44,9 +44,11 @@ export function RouteMap({
 
   function bounds(): BBox | undefined {
     const points = [...stops, ...(path?.coordinates ?? []).map(fromPosition)];
-    if (!points[0]) return undefined;
-    const [west, south, east, north] = boxAround(points[0], stops[0] ? SMALLEST_VIEW_M : 0);
-    return boundsOf([...points, { lat: south, lng: west }, { lat: north, lng: east }]);
+    if (stops[0]) {
+      const [west, south, east, north] = boxAround(stops[0], SMALLEST_VIEW_M);
+      points.push({ lat: south, lng: west }, { lat: north, lng: east });
+    }
+    return points.length > 0 ? boundsOf(points) : undefined;
   }
 
   return (
