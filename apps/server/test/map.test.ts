@@ -58,6 +58,7 @@ test('the terrain rises from the river to the hill of Ramberget', async () => {
 const glyphs = (range) => style.glyphs.replace('{fontstack}', 'Barlow').replace('{range}', range);
 
 test('street names can be set in Latin, Greek and Cyrillic letters', async () => {
+  assert.match(await (await fetch(glyphs('0-255'))).text(), /Barlow/);
   const letters = new Set();
   const inField = (wanted, read) => (field, _, pbf) => field === wanted && read(pbf);
   const readGlyph = inField(1, (pbf) => letters.add(String.fromCodePoint(pbf.readVarint())));
